@@ -1,0 +1,3 @@
+/** `error` is user-facing text that names the cause. */
+export type ParseResult<Value> =
+  { value: Value; error?: undefined } | { value?: undefined; error: string };

@@ -1,0 +1,16 @@
+/**
+ * - `missingKey`: the files exist without their key, as after restoring a backup.
+ * - `unreadable`: the key is wrong or a file is corrupt. MMKV cannot tell the two apart.
+ * - `newerFormat`: a later version of the app wrote the files.
+ */
+export type StorageFault = 'missingKey' | 'unreadable' | 'newerFormat';
+
+export class StorageFaultError extends Error {
+  override readonly name = 'StorageFaultError';
+  readonly fault: StorageFault;
+
+  constructor(fault: StorageFault, options?: ErrorOptions) {
+    super(`Storage cannot be read: fault=${fault}`, options);
+    this.fault = fault;
+  }
+}
