@@ -1,0 +1,129 @@
+import type { RequestSchedule } from '@microsoft/microsoft-graph-types';
+import { serialize as serializeIsoDuration } from 'tinyduration';
+import { MINUTES_PER_HOUR } from '../../lib/time';
+import type { DirectoryApi, PoliciesByKey } from '../directoryApi';
+import { requireDirectoryError } from '../directoryError';
+import { getRoleKey, type RoleKind, type RoleTarget, type ScheduleRequest } from '../roles';
+import { CLOCK_TOLERANCE_MS, type ServerClock } from '../serverClock';
+import type { GraphClient } from './graphClient';
+import { listScopeNames } from './listScopeNames';
+import { appendQuery, buildCurrentUserPath, quoteODataString, type ODataQuery } from './odata';
+import { parsePolicies } from './parsePolicies';
+import { parseActiveRole, parseEligibleRole, parseScheduleRequest } from './parseSchedules';
+import {
+  buildTargetFilter,
+  PIM_RESOURCES,
+  serializeTarget,
+  type ScheduleRequestBody,
+} from './pimResources';
+
+/** Excludes the terminal statuses, so that an undocumented open status is still read. */
+const OPEN_REQUEST_FILTER = ['Provisioned', 'Revoked', 'Canceled', 'Denied', 'Failed']
+  .map((status) => `status ne ${quoteODataString(status)}`)
+  .join(' and ');
+
+const OPEN_STATUSES: readonly ScheduleRequest['status'][] = [
+  'pendingApproval',
+  'granted',
+  'provisioning',
+];
+
+function buildSchedule(serverClock: ServerClock, durationMinutes: number): RequestSchedule {
+  const hours = Math.floor(durationMinutes / MINUTES_PER_HOUR);
+  const minutes = durationMinutes % MINUTES_PER_HOUR;
+  return {
+    // Graph replaces a past start with its own time, but a future one delays the activation.
+    startDateTime: serverClock.isSynchronized()
+      ? new Date(serverClock.getTimeMs() - CLOCK_TOLERANCE_MS).toISOString()
+      : undefined,
+    expiration: { type: 'afterDuration', duration: serializeIsoDuration({ hours, minutes }) },
+  };
+}
+
+export function createGraphDirectoryApi(
+  graphClient: GraphClient,
+  serverClock: ServerClock,
+  principalId: string,
+): DirectoryApi {
+  /** Tenants differ in the query options they accept, so a refused query is repeated without. */
+  async function listOwnRows(collectionPath: string, query: ODataQuery): Promise<unknown[]> {
+    try {
+      return await graphClient.listRows(buildCurrentUserPath(collectionPath, query));
+    } catch (error) {
+      if (requireDirectoryError(error).failure.code !== 'rejected') {
+        throw error;
+      }
+      return graphClient.listRows(buildCurrentUserPath(collectionPath, {}));
+    }
+  }
+
+  async function listRequests(kind: RoleKind, $filter: string): Promise<ScheduleRequest[]> {
+    const rows = await listOwnRows(PIM_RESOURCES[kind].requestPath, { $filter });
+    return rows.map((row) => parseScheduleRequest(kind, row));
+  }
+
+  async function listPolicies(scopeId: string, scopeType: string): Promise<PoliciesByKey> {
+    const path = appendQuery('/policies/roleManagementPolicyAssignments', {
+      $filter: `scopeId eq ${quoteODataString(scopeId)} and scopeType eq '${scopeType}'`,
+      $expand: 'policy($expand=rules)',
+    });
+    return parsePolicies(await graphClient.listRows(path));
+  }
+
+  async function createRequest(
+    target: RoleTarget,
+    fields: ScheduleRequestBody,
+  ): Promise<ScheduleRequest> {
+    // An eligibility can carry a group's principalId, and sending that would elevate every member.
+    const body = { ...fields, ...serializeTarget(target), principalId };
+    const response = await graphClient.postResource(PIM_RESOURCES[target.kind].requestPath, body);
+    return parseScheduleRequest(target.kind, response);
+  }
+
+  return {
+    async listEligibleRoles(kind) {
+      const { eligibilityPath, nameExpansion } = PIM_RESOURCES[kind];
+      const rows = await listOwnRows(eligibilityPath, { $expand: nameExpansion });
+      return rows.map((row) => parseEligibleRole(kind, row));
+    },
+
+    async listActiveRoles(kind) {
+      const { assignmentPath, nameExpansion } = PIM_RESOURCES[kind];
+      const rows = await listOwnRows(assignmentPath, { $expand: nameExpansion });
+      return rows.map((row) => parseActiveRole(kind, row));
+    },
+
+    async listOpenRequests(kind) {
+      const requests = await listRequests(kind, OPEN_REQUEST_FILTER);
+      return requests.filter((request) => OPEN_STATUSES.includes(request.status));
+    },
+
+    async listRequestHistory(target) {
+      const requests = await listRequests(target.kind, buildTargetFilter(target));
+      return requests.filter((request) => request.role.key === getRoleKey(target));
+    },
+
+    listDirectoryRolePolicies: () => listPolicies('/', 'DirectoryRole'),
+
+    listGroupPolicies: (groupId) => listPolicies(groupId, 'Group'),
+
+    listScopeNames: (targets) => listScopeNames(graphClient, targets),
+
+    activateRole(target, { durationMinutes, justification, ticketNumber, ticketSystem }) {
+      const hasTicket = ticketNumber !== undefined || ticketSystem !== undefined;
+      return createRequest(target, {
+        action: 'selfActivate',
+        justification,
+        scheduleInfo: buildSchedule(serverClock, durationMinutes),
+        ticketInfo: hasTicket ? { ticketNumber, ticketSystem } : undefined,
+      });
+    },
+
+    deactivateRole: (target) => createRequest(target, { action: 'selfDeactivate' }),
+
+    async cancelRequest(kind, requestId) {
+      const { requestPath } = PIM_RESOURCES[kind];
+      await graphClient.postResource(`${requestPath}/${encodeURIComponent(requestId)}/cancel`);
+    },
+  };
+}
