@@ -1,0 +1,156 @@
+import sortBy from 'lodash/sortBy';
+import { getPolicyKey, type Role } from '../../directory/roles';
+import { CLOCK_TOLERANCE_MS } from '../../directory/serverClock';
+import type { RoleListsByKind } from '../catalog/roleLists';
+import type { RoleMetadata } from '../catalog/roleMetadata';
+import {
+  isEarlierInstance,
+  isFinal,
+  isReplicated,
+  type StoredRequest,
+} from '../tracking/storedRequest';
+import { overlayRequests, type ActivatedInstance } from './overlayRequests';
+import {
+  ENDING_SOON_MS,
+  type ActivatedCard,
+  type RequestCard,
+  type RoleCard,
+  type RoleCards,
+} from './roleCards';
+
+export interface CardSources extends RoleMetadata {
+  listsByKind: RoleListsByKind;
+  requests: readonly StoredRequest[];
+  minActiveDurationMs: number;
+  nowMs: number;
+}
+
+export function buildRoleCard(role: Role, { policies, scopeNames }: RoleMetadata): RoleCard {
+  const { target } = role;
+  return {
+    role,
+    scopeName: target.kind === 'group' ? undefined : scopeNames[target.directoryScopeId ?? '/'],
+    policy: policies[getPolicyKey(target)],
+  };
+}
+
+function getActivatedState(
+  { startTimeMs, endTimeMs = Infinity }: ActivatedInstance,
+  roleRequests: readonly StoredRequest[],
+  nowMs: number,
+): ActivatedCard['state'] {
+  if (endTimeMs <= nowMs) {
+    return 'expired';
+  }
+  const deactivation = roleRequests.findLast(
+    (request) =>
+      request.action === 'deactivate' &&
+      !isFinal(request.progress) &&
+      isEarlierInstance(request, startTimeMs),
+  );
+  if (!deactivation) {
+    return 'active';
+  }
+  return deactivation.progress.state === 'unconfirmed' ? 'deactivationUnconfirmed' : 'deactivating';
+}
+
+function buildActivatedCard(instance: ActivatedInstance, sources: CardSources): ActivatedCard {
+  const { role, startTimeMs, endTimeMs } = instance;
+  const { nowMs } = sources;
+  const roleRequests = sources.requests.filter((request) => request.role.key === role.key);
+  const deactivatableTimeMs = (startTimeMs ?? 0) + sources.minActiveDurationMs;
+  const activation = roleRequests.findLast(
+    ({ progress }) =>
+      progress.state === 'succeeded' &&
+      Math.abs((progress.startTimeMs ?? 0) - (startTimeMs ?? nowMs)) <= CLOCK_TOLERANCE_MS,
+  );
+
+  return {
+    ...buildRoleCard(role, sources),
+    state: getActivatedState(instance, roleRequests, nowMs),
+    startTimeMs,
+    endTimeMs,
+    isEndingSoon: endTimeMs !== undefined && endTimeMs - ENDING_SOON_MS <= nowMs,
+    deactivatableTimeMs: deactivatableTimeMs > nowMs ? deactivatableTimeMs : undefined,
+    details: activation?.details,
+  };
+}
+
+function getRequestState(request: StoredRequest, sources: CardSources): RequestCard['state'] {
+  const { progress } = request;
+  if (progress.state !== 'open') {
+    return progress.state === 'sending' ? 'pending' : 'unconfirmed';
+  }
+  const isCancelling = sources.requests.some(
+    (other) =>
+      other.action === 'cancelRequest' &&
+      other.requestId === request.requestId &&
+      other.progress.state === 'sending',
+  );
+  if (isCancelling) {
+    return 'cancelling';
+  }
+  return progress.status === 'provisioning' ? 'pending' : progress.status;
+}
+
+function buildRequestCard(request: StoredRequest, sources: CardSources): RequestCard {
+  const { role, localId, requestId, createdTimeMs, progress } = request;
+  return {
+    ...buildRoleCard(role, sources),
+    state: getRequestState(request, sources),
+    localId,
+    requestId,
+    createdTimeMs,
+    startTimeMs: progress.state === 'open' ? progress.startTimeMs : undefined,
+    failure: 'failure' in progress ? progress.failure : undefined,
+  };
+}
+
+/** Overlays the stored requests on Graph's lists. Nothing else holds card state. */
+export function deriveRoleCards(sources: CardSources): RoleCards {
+  const { listsByKind, requests } = sources;
+  const allLists = Object.values(listsByKind);
+  const activeRoles = allLists.flatMap((lists) => lists.activeRoles);
+  const overlay = overlayRequests(
+    activeRoles.filter(({ assignmentType }) => assignmentType === 'activated'),
+    requests.filter(
+      (request) =>
+        !isReplicated(request, listsByKind[request.role.target.kind]?.readStartTimeMs ?? 0),
+    ),
+  );
+
+  const activated = [...overlay.instancesByRoleKey.values()].map((instance) =>
+    buildActivatedCard(instance, sources),
+  );
+  const openRequests = requests.filter(
+    ({ action, progress: { state } }) =>
+      action === 'activate' && (state === 'sending' || state === 'open'),
+  );
+  const assignedRoles = activeRoles.filter(({ assignmentType }) => assignmentType === 'assigned');
+  const occupiedRoleKeys = new Set(
+    [
+      ...activated.filter(({ state }) => state !== 'expired'),
+      ...openRequests,
+      ...assignedRoles,
+    ].map(({ role }) => role.key),
+  );
+  const isUnoccupied = ({ role }: { role: Role }): boolean => !occupiedRoleKeys.has(role.key);
+  // An unconfirmed role is in both segments: it may be held, and it can be requested again.
+  const unconfirmedRequests = [...overlay.unconfirmedByRoleKey.values()].filter(isUnoccupied);
+
+  return {
+    eligible: allLists
+      .flatMap((lists) => lists.eligibleRoles)
+      .filter(isUnoccupied)
+      .map((eligibleRole) => ({ ...eligibleRole, ...buildRoleCard(eligibleRole.role, sources) })),
+    activated: sortBy(activated, ({ endTimeMs = Infinity }) => endTimeMs),
+    requests: [...openRequests, ...unconfirmedRequests].map((request) =>
+      buildRequestCard(request, sources),
+    ),
+    assigned: assignedRoles.map(({ role, endTimeMs, isInherited }) => ({
+      ...buildRoleCard(role, sources),
+      endTimeMs,
+      isInherited,
+    })),
+  };
+}

@@ -1,0 +1,141 @@
+import { isTransientFailure, type DirectoryFailure } from '../../directory/directoryError';
+import type { RoleKind, RoleTarget } from '../../directory/roles';
+import type { ReadonlyStore } from '../../lib/store';
+import { MS_PER_SECOND } from '../../lib/time';
+import type { Platform } from '../../platform/platform';
+import { subscribeToForeground } from '../../platform/subscribeToForeground';
+import type { RoleCards } from '../cards/roleCards';
+import type { RequestTracker } from '../tracking/requestTracker';
+import { isPending } from '../tracking/storedRequest';
+import { createPoller } from './poller';
+import type { RoleCatalog } from './roleCatalog';
+import type { RoleMetadataCache } from './roleMetadata';
+
+/**
+ * - `paused`: the account has no usable tokens.
+ * - `hidden`: another account is on screen. Only unfinished requests and expiries are polled.
+ * - `visible`: also refreshes on foreground, on reconnect and after a transient failure.
+ */
+export type RefreshMode = 'paused' | 'hidden' | 'visible';
+
+/** Decides when one account's roles are read. */
+export interface RoleRefresher {
+  /** Reads the lists, policies and scope names. Resolves without waiting for the last two. */
+  refreshAll(): Promise<void>;
+  refreshLists(): Promise<void>;
+  /** Changing to `visible` calls refreshAll. */
+  setMode(mode: RefreshMode): void;
+  dispose(): void;
+}
+
+interface RoleRefresherOptions {
+  platform: Pick<Platform, 'clock' | 'lifecycle' | 'networkMonitor'>;
+  catalog: RoleCatalog;
+  metadataCache: RoleMetadataCache;
+  tracker: RequestTracker;
+  cardStore: ReadonlyStore<RoleCards>;
+  getEnabledKinds: () => readonly RoleKind[];
+}
+
+export function createRoleRefresher(options: RoleRefresherOptions): RoleRefresher {
+  const { catalog, metadataCache, tracker, cardStore, getEnabledKinds } = options;
+  const { clock, lifecycle, networkMonitor } = options.platform;
+  let mode: RefreshMode = 'paused';
+
+  function listTargets(kind: RoleKind): RoleTarget[] {
+    const { eligibleRoles = [], activeRoles = [] } = catalog.listStore.getState()[kind] ?? {};
+    return [...eligibleRoles, ...activeRoles].map(({ role }) => role.target);
+  }
+
+  async function refreshWithMetadata(kind: RoleKind): Promise<void> {
+    const listRead = catalog.refreshLists(kind);
+    if (kind === 'directoryRole') {
+      void metadataCache.refreshDirectoryRolePolicies();
+    }
+    await listRead;
+    if (!catalog.failureStore.getState()[kind]) {
+      void metadataCache.refreshScopeNames(listTargets(kind));
+      void metadataCache.refreshGroupPolicies(listTargets(kind));
+    }
+  }
+
+  async function refreshKinds(refreshKind: (kind: RoleKind) => Promise<void>): Promise<void> {
+    if (mode !== 'paused') {
+      await Promise.all(getEnabledKinds().map(refreshKind));
+    }
+  }
+
+  const refreshAll = (): Promise<void> => refreshKinds(refreshWithMetadata);
+  const refreshLists = (): Promise<void> => refreshKinds(catalog.refreshLists);
+
+  function refreshIfVisible(): void {
+    if (mode === 'visible' && networkMonitor.isOnline()) {
+      void refreshAll();
+    }
+  }
+
+  function listFailures(): DirectoryFailure[] {
+    return getEnabledKinds().flatMap((kind) => catalog.failureStore.getState()[kind] ?? []);
+  }
+
+  function shouldPoll(): boolean {
+    if (mode === 'paused' || lifecycle.getState() === 'background' || !networkMonitor.isOnline()) {
+      return false;
+    }
+    const cards = cardStore.getState();
+    return (
+      tracker.store.getState().requests.some(({ progress }) => isPending(progress)) ||
+      cards.requests.some(({ state }) => state === 'unconfirmed') ||
+      cards.activated.some(({ state }) => state === 'expired') ||
+      (mode === 'visible' && listFailures().some(isTransientFailure))
+    );
+  }
+
+  function getRetryAfterMs(): number {
+    const delaysInSeconds = listFailures().map((failure) =>
+      failure.code === 'throttled' ? failure.retryAfterSeconds : 0,
+    );
+    return Math.max(0, ...delaysInSeconds) * MS_PER_SECOND;
+  }
+
+  const poller = createPoller({
+    clock,
+    shouldPoll,
+    getMinDelayMs: getRetryAfterMs,
+    // Whatever made the lists fail probably made the policies fail too.
+    poll: () => (listFailures().some(isTransientFailure) ? refreshAll() : refreshLists()),
+  });
+
+  const subscriptions = [
+    cardStore.subscribe(poller.updateSchedule),
+    catalog.failureStore.subscribe(poller.updateSchedule),
+    lifecycle.subscribe(poller.updateSchedule),
+    networkMonitor.subscribe(poller.updateSchedule),
+    networkMonitor.subscribe(refreshIfVisible),
+    subscribeToForeground(lifecycle, refreshIfVisible),
+    tracker.store.subscribe(({ requests }, previousState) => {
+      if (requests.length > previousState.requests.length) {
+        poller.resetBackoff();
+      }
+    }),
+  ];
+
+  return {
+    refreshAll,
+    refreshLists,
+
+    setMode(nextMode) {
+      if (nextMode !== mode) {
+        mode = nextMode;
+        refreshIfVisible();
+        poller.updateSchedule();
+      }
+    },
+
+    dispose() {
+      mode = 'paused';
+      poller.updateSchedule();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}

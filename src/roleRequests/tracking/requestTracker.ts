@@ -1,0 +1,85 @@
+import { createActor } from 'xstate';
+import { createStore } from 'zustand/vanilla';
+import type { AuditWriter } from '../../audit/auditWriter';
+import type { ReadonlyStore } from '../../lib/store';
+import type { JsonStorage } from '../../storage/jsonStorage';
+import { buildRequestAuditEvent } from './requestAuditEvent';
+import { roleMachine, type RoleActor } from './roleMachine';
+import type { RequestUpdate, StoredRequest } from './storedRequest';
+
+/** Owns one account's stored requests and their actors. */
+export interface RequestTracker {
+  /** Oldest first. */
+  store: ReadonlyStore<{ requests: readonly StoredRequest[] }>;
+  /** Writes newRequests to storage without tracking them. Returns false when that fails. */
+  storeRequests(newRequests: readonly StoredRequest[]): boolean;
+  trackRequest(request: StoredRequest): void;
+  /** Has no effect on a request that is already final. */
+  updateRequest(localId: string, update: RequestUpdate): void;
+  releaseRequest(localId: string): void;
+}
+
+const REQUESTS_KEY = 'requests';
+
+/** A request that was in flight when the app stopped may have reached the tenant. */
+function restoreRequest(request: StoredRequest): StoredRequest {
+  return request.progress.state === 'sending'
+    ? { ...request, progress: { state: 'unconfirmed', failure: { code: 'interrupted' } } }
+    : request;
+}
+
+export function createRequestTracker(
+  storage: JsonStorage,
+  auditWriter: AuditWriter,
+): RequestTracker {
+  const actorsByLocalId = new Map<string, RoleActor>();
+  const store = createStore<{ requests: readonly StoredRequest[] }>(() => ({ requests: [] }));
+
+  async function auditRequest(request: StoredRequest): Promise<boolean> {
+    return (
+      request.origin === 'external' ||
+      auditWriter.appendRequestEvent(buildRequestAuditEvent(request), request.auditSeq)
+    );
+  }
+
+  function publishRequests(): void {
+    const actors = [...actorsByLocalId.values()];
+    const requests = actors.map((actor) => actor.getSnapshot().context.request);
+    storage.writeValue(REQUESTS_KEY, requests);
+    store.setState({ requests });
+  }
+
+  function startActor(request: StoredRequest): void {
+    const actor = createActor(roleMachine, { input: { request, auditRequest } });
+    actor.subscribe({
+      complete() {
+        actorsByLocalId.delete(request.localId);
+        publishRequests();
+      },
+    });
+    actorsByLocalId.set(request.localId, actor.start());
+  }
+
+  const storedRequests = (storage.readValue(REQUESTS_KEY) ?? []) as StoredRequest[];
+  store.setState({ requests: storedRequests.map(restoreRequest) });
+  store.getState().requests.forEach(startActor);
+
+  return {
+    store,
+
+    storeRequests: (newRequests) =>
+      storage.writeValue(REQUESTS_KEY, [...store.getState().requests, ...newRequests]),
+
+    trackRequest(request) {
+      startActor(request);
+      publishRequests();
+    },
+
+    updateRequest(localId, update) {
+      actorsByLocalId.get(localId)?.send({ type: 'UPDATE', update });
+      publishRequests();
+    },
+
+    releaseRequest: (localId) => actorsByLocalId.get(localId)?.send({ type: 'RELEASE' }),
+  };
+}

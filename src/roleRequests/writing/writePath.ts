@@ -1,0 +1,94 @@
+import memoize from 'lodash/memoize';
+import type { StepUpResult, VerifyUser } from '../../auth/stepUp';
+import { createTaskQueue } from '../../lib/taskQueue';
+import type { HapticFeedback, Haptics } from '../../platform/device';
+import { getRoleAuditFields } from '../tracking/requestAuditEvent';
+import type { CommandOutcome, RoleCommand } from './roleCommand';
+import type { RoleWriter } from './roleWriter';
+
+export interface AccountCommand {
+  writer: RoleWriter;
+  command: RoleCommand;
+}
+
+export interface Submission {
+  commands: readonly AccountCommand[];
+  /** Shown in the biometric prompt. */
+  promptReason: string;
+  /** Called after the step-up has passed, before anything is sent. */
+  onVerified?: () => void;
+}
+
+export type SubmissionResult =
+  /** One outcome for each command, in the same order. */
+  | { status: 'finished'; outcomes: readonly CommandOutcome[] }
+  /** Nothing was stored or sent. */
+  | { status: 'notVerified'; stepUpResult: StepUpResult };
+
+/** The only way to change privilege: validate, verify the user, store, send, audit. */
+export interface WritePath {
+  /** Prompts once, then sends the commands concurrently. One refusal never stops the others. */
+  submitCommands(submission: Submission): Promise<SubmissionResult>;
+}
+
+function selectFeedback(outcomes: readonly CommandOutcome[]): HapticFeedback {
+  const acceptedCount = outcomes.filter(({ progress }) => !('failure' in progress)).length;
+  if (acceptedCount === outcomes.length) {
+    return 'success';
+  }
+  return acceptedCount === 0 ? 'error' : 'warning';
+}
+
+function auditStepUpFailure({ writer, command }: AccountCommand, result: StepUpResult): void {
+  void writer.auditWriter.appendEvent({
+    action: 'unlockFail',
+    result: 'failure',
+    detail: `${result}: ${command.action}`,
+    ...getRoleAuditFields(command.role),
+  });
+}
+
+export function createWritePath(verifyUser: VerifyUser, haptics: Haptics): WritePath {
+  const enqueueSignIn = createTaskQueue();
+
+  return {
+    async submitCommands({ commands, promptReason, onVerified }) {
+      const refusals = commands.map(({ writer, command }) => writer.reserveRole(command));
+      const reservedCommands = commands.filter((_, index) => !refusals[index]);
+      // Commands of one account that are challenged for the same claims share one sign-in.
+      const getClaimsHandler = memoize((writer: RoleWriter) =>
+        memoize((claims: string) => enqueueSignIn(() => writer.signInWithClaims(claims))),
+      );
+
+      async function runCommand({ writer, command }: AccountCommand): Promise<CommandOutcome> {
+        try {
+          return await writer.runCommand(command, getClaimsHandler(writer));
+        } finally {
+          writer.releaseRole(command);
+        }
+      }
+
+      if (reservedCommands.length === 0) {
+        return {
+          status: 'finished',
+          outcomes: refusals.filter((refusal) => refusal !== undefined),
+        };
+      }
+      const stepUpResult = await verifyUser(promptReason);
+      if (stepUpResult !== 'passed') {
+        for (const accountCommand of reservedCommands) {
+          accountCommand.writer.releaseRole(accountCommand.command);
+          auditStepUpFailure(accountCommand, stepUpResult);
+        }
+        return { status: 'notVerified', stepUpResult };
+      }
+
+      onVerified?.();
+      const outcomes = await Promise.all(
+        commands.map(async (command, index) => refusals[index] ?? runCommand(command)),
+      );
+      haptics.playFeedback(selectFeedback(outcomes));
+      return { status: 'finished', outcomes };
+    },
+  };
+}
