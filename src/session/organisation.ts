@@ -1,0 +1,35 @@
+import type { Account } from '../auth/authClient';
+import { isGuid, type TenantConfig } from '../config/tenantConfig';
+
+/** One app registration, and the account that is signed in to it. */
+export interface Organisation {
+  id: string;
+  /** Chosen by the user. */
+  name?: string;
+  config: TenantConfig;
+  /** True for the one organisation that the managed keys apply to. */
+  isManaged: boolean;
+  /** Kept when the session expires, and removed at sign-out. */
+  account?: Account;
+  /** Every account that has signed in, so that removing the organisation deletes their data. */
+  accountKeys: readonly string[];
+}
+
+export function getOrganisationName({ name, config, account }: Organisation): string {
+  const accountDomain = account?.userPrincipalName.split('@')[1];
+  return name ?? (isGuid(config.tenantId) ? accountDomain : undefined) ?? config.tenantId;
+}
+
+/** A tenant can be named by its GUID or by a domain. The account tells the GUID. */
+export function hasTenantId({ config, account }: Organisation, tenantId?: string): boolean {
+  return tenantId !== undefined && [config.tenantId, account?.tenantId].includes(tenantId);
+}
+
+/** Returns true when the tokens of organisation remain valid under config. */
+export function isSameRegistration(organisation: Organisation, config: TenantConfig): boolean {
+  return (
+    hasTenantId(organisation, config.tenantId) &&
+    organisation.config.clientId === config.clientId &&
+    organisation.config.cloudId === config.cloudId
+  );
+}
