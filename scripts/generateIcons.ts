@@ -11,7 +11,10 @@ const APP_ICON_PIXELS = 1024;
 const SHIELD_MARK_POINTS = 96;
 
 function readPathData(name: string, style: string): string {
-  const svg = readFileSync(`node_modules/@fluentui/svg-icons/icons/${name}_24_${style}.svg`, 'utf8');
+  const svg = readFileSync(
+    `node_modules/@fluentui/svg-icons/icons/${name}_24_${style}.svg`,
+    'utf8',
+  );
   return [...svg.matchAll(/ d="([^"]+)"/g)].map((match) => match[1]).join('M0 0');
 }
 
