@@ -1,0 +1,3 @@
+export type AuditLogRoutes = {
+  AuditLog: undefined;
+};
