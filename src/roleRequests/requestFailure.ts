@@ -14,6 +14,8 @@ export type RequestFailure =
         | 'notStored'
         // The app stopped before the response arrived.
         | 'interrupted'
+        // The previous activation did not clear in time.
+        | 'renewalTimedOut'
         // A later read found no trace of it.
         | 'notReceived'
         | 'noLongerListed'

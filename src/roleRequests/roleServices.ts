@@ -11,6 +11,7 @@ import { createRoleCatalog, type RoleCatalog } from './catalog/roleCatalog';
 import { createRoleMetadataCache, type RoleMetadata } from './catalog/roleMetadata';
 import { createRoleRefresher, type RoleRefresher } from './catalog/roleRefresher';
 import { createRequestTracker, type RequestTracker } from './tracking/requestTracker';
+import { createActivationResults, type ActivationResults } from './writing/activationResults';
 import { createRoleWriter, type RoleWriter } from './writing/roleWriter';
 
 /** Reads and writes the roles of one account. */
@@ -18,6 +19,7 @@ export interface RoleServices {
   cardStore: ReadonlyStore<RoleCards>;
   metadataStore: ReadonlyStore<RoleMetadata>;
   requestStore: RequestTracker['store'];
+  activationResults: ActivationResults;
   catalog: RoleCatalog;
   refresher: RoleRefresher;
   writer: RoleWriter;
@@ -49,6 +51,7 @@ export function createRoleServices(options: RoleServicesOptions): RoleServices {
     cardStore,
     metadataStore: metadataCache.store,
     requestStore: tracker.store,
+    activationResults: createActivationResults(tracker),
     catalog,
     refresher,
     writer,

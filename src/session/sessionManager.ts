@@ -26,7 +26,7 @@ import { getAccountKeyPrefix } from './tenantAccount';
 export interface SessionManager {
   store: ReadonlyStore<SessionState>;
   /** Also makes the organisation current. */
-  addOrganisation(config: TenantConfig, name?: string): void;
+  addOrganisation(config: TenantConfig): void;
   /** Signs out if the tenant, client or cloud changes. */
   updateConfig(organisationId: string, config: TenantConfig): void;
   renameOrganisation(organisationId: string, name: string | undefined): void;
@@ -114,9 +114,9 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     controllersById.set(organisation.id, createSessionController(organisation, dependencies));
   }
 
-  function createOrganisation(config: TenantConfig, name?: string): string {
+  function createOrganisation(config: TenantConfig): string {
     const id = platform.cryptoProvider.createUuid();
-    addController({ id, name, config, isManaged: false, accountKeys: [] });
+    addController({ id, config, isManaged: false, accountKeys: [] });
     return id;
   }
 
@@ -166,9 +166,9 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     store,
     verifyUser,
 
-    addOrganisation(config, name) {
+    addOrganisation(config) {
       if (controllersById.size === 0 || !getPolicy().isLoginLocked) {
-        currentId = createOrganisation(config, name);
+        currentId = createOrganisation(config);
         enforcePolicy();
       }
     },

@@ -1,5 +1,4 @@
 import Joi from 'joi';
-import get from 'lodash/get';
 import type { PoliciesByKey } from '../directoryApi';
 import { getPolicyKey, type RolePolicy, type RoleTarget } from '../roles';
 import { createParser, OPTIONAL_DURATION, OPTIONAL_TEXT, REQUIRED_TEXT } from './graphSchemas';
@@ -9,7 +8,7 @@ interface AssignmentRow {
   scopeType: string;
   /** For a group, `member` or `owner`. */
   roleDefinitionId: string;
-  policy?: { rules?: unknown[] };
+  policy?: { rules?: { id?: unknown }[] };
 }
 
 /** The union of the fields of the four rules that govern self-activation. */
@@ -26,7 +25,7 @@ const parseAssignmentRow = createParser(
     scopeId: REQUIRED_TEXT,
     scopeType: REQUIRED_TEXT.lowercase(),
     roleDefinitionId: REQUIRED_TEXT.lowercase(),
-    policy: Joi.object({ rules: Joi.array().empty(null) }).empty(null),
+    policy: Joi.object({ rules: Joi.array().items(Joi.object()).empty(null) }).empty(null),
   }),
 );
 
@@ -40,10 +39,10 @@ const parseRule = createParser(
   }),
 );
 
-function parsePolicy(rules: readonly unknown[]): RolePolicy {
+function parsePolicy(rules: readonly { id?: unknown }[]): RolePolicy {
   // A policy also holds rules of the same types for administrators' assignments.
   const findEndUserRule = (ruleType: string): PolicyRule =>
-    parseRule(rules.find((rule) => get(rule, 'id') === `${ruleType}_EndUser_Assignment`) ?? {});
+    parseRule(rules.find(({ id }) => id === `${ruleType}_EndUser_Assignment`) ?? {});
 
   const { maximumDuration = 0 } = findEndUserRule('Expiration');
   const { enabledRules = [] } = findEndUserRule('Enablement');

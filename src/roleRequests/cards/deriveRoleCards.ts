@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { getPolicyKey, type Role } from '../../directory/roles';
 import { CLOCK_TOLERANCE_MS } from '../../directory/serverClock';
+import { MS_PER_MINUTE } from '../../lib/time';
 import type { RoleListsByKind } from '../catalog/roleLists';
 import type { RoleMetadata } from '../catalog/roleMetadata';
 import {
@@ -54,6 +55,18 @@ function getActivatedState(
   return deactivation.progress.state === 'unconfirmed' ? 'deactivationUnconfirmed' : 'deactivating';
 }
 
+/** Returns true when nothing known would stop or shorten a new activation of role. */
+function canReactivate({ role, policy }: RoleCard, { listsByKind, nowMs }: CardSources): boolean {
+  const eligibility = listsByKind[role.target.kind]?.eligibleRoles.find(
+    (eligible) => eligible.role.key === role.key,
+  );
+  if (!eligibility || policy?.maxDurationMinutes === undefined || policy.requiresApproval) {
+    return false;
+  }
+  const { eligibilityEndTimeMs = Infinity } = eligibility;
+  return eligibilityEndTimeMs > nowMs + policy.maxDurationMinutes * MS_PER_MINUTE;
+}
+
 function buildActivatedCard(instance: ActivatedInstance, sources: CardSources): ActivatedCard {
   const { role, startTimeMs, endTimeMs } = instance;
   const { nowMs } = sources;
@@ -64,13 +77,20 @@ function buildActivatedCard(instance: ActivatedInstance, sources: CardSources): 
       progress.state === 'succeeded' &&
       Math.abs((progress.startTimeMs ?? 0) - (startTimeMs ?? nowMs)) <= CLOCK_TOLERANCE_MS,
   );
+  const card = buildRoleCard(role, sources);
+  const state = getActivatedState(instance, roleRequests, nowMs);
 
   return {
-    ...buildRoleCard(role, sources),
-    state: getActivatedState(instance, roleRequests, nowMs),
+    ...card,
+    state,
     startTimeMs,
     endTimeMs,
     isEndingSoon: endTimeMs !== undefined && endTimeMs - ENDING_SOON_MS <= nowMs,
+    isRenewable:
+      state === 'active' &&
+      deactivatableTimeMs <= nowMs &&
+      roleRequests.every(({ progress }) => isFinal(progress)) &&
+      canReactivate(card, sources),
     deactivatableTimeMs: deactivatableTimeMs > nowMs ? deactivatableTimeMs : undefined,
     details: activation?.details,
   };

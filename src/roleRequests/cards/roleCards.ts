@@ -23,6 +23,8 @@ export interface ActivatedCard extends RoleCard {
   startTimeMs?: number;
   endTimeMs?: number;
   isEndingSoon: boolean;
+  /** True when the role can be deactivated now, and is known to need no approval to return. */
+  isRenewable: boolean;
   /** Set only while the five-minute rule forbids deactivation. */
   deactivatableTimeMs?: number;
   /** Known when this phone made the activation. */

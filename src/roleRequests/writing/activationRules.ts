@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import type { ActivationDetails, RolePolicy } from '../../directory/roles';
+import { collectFieldErrors } from '../../lib/collectFieldErrors';
 
 export const DURATION_STEP_MINUTES = 30;
 export const DEFAULT_DURATION_MINUTES = 60;
@@ -60,9 +61,5 @@ export function validateActivation(
     abortEarly: false,
     context: { ...limits, minDurationMinutes },
   });
-  if (!result.error) {
-    return { details: result.value };
-  }
-  const errors = result.error.details.map(({ path, message }) => [String(path), message] as const);
-  return { errors: Object.fromEntries(errors) };
+  return result.error ? { errors: collectFieldErrors(result.error) } : { details: result.value };
 }

@@ -6,7 +6,7 @@ import type { RoleCards } from '../cards/roleCards';
 import type { RoleCatalog } from '../catalog/roleCatalog';
 import type { RequestTracker } from '../tracking/requestTracker';
 import type { StoredRequest } from '../tracking/storedRequest';
-import type { RoleCommand } from './roleCommand';
+import type { RequestCommand } from './roleCommand';
 
 export interface RequestSources {
   platform: Pick<Platform, 'cryptoProvider'>;
@@ -18,7 +18,7 @@ export interface RequestSources {
 }
 
 /** Returns a server time that has certainly passed, also when the device's clock is wrong. */
-function getPastTimeMs({ role }: RoleCommand, sources: RequestSources): number {
+function getPastTimeMs({ role }: RequestCommand, sources: RequestSources): number {
   const { catalog, serverClock, tracker } = sources;
   if (serverClock.isSynchronized()) {
     return serverClock.getTimeMs() - CLOCK_TOLERANCE_MS;
@@ -32,7 +32,11 @@ function getPastTimeMs({ role }: RoleCommand, sources: RequestSources): number {
   return Math.max(lastReadTimeMs, ...responseTimesMs) - CLOCK_TOLERANCE_MS;
 }
 
-export function buildStoredRequest(command: RoleCommand, sources: RequestSources): StoredRequest {
+export function buildStoredRequest(
+  command: RequestCommand,
+  sources: RequestSources,
+  origin: StoredRequest['origin'],
+): StoredRequest {
   const { activated } = sources.cardStore.getState();
   const knownStartTimeMs =
     activated.find(({ role }) => role.key === command.role.key)?.startTimeMs ?? 0;
@@ -40,7 +44,7 @@ export function buildStoredRequest(command: RoleCommand, sources: RequestSources
   return {
     ...command,
     localId: sources.platform.cryptoProvider.createUuid(),
-    origin: 'app',
+    origin,
     createdTimeMs: sources.serverClock.getTimeMs(),
     // The instance on the card is older than this request, however recently it started.
     notBeforeMs: Math.max(getPastTimeMs(command, sources), knownStartTimeMs + 1),

@@ -1,23 +1,36 @@
 import type { ActivationDetails, Role } from '../../directory/roles';
-import type { ElevatedCard, RoleCards } from '../cards/roleCards';
+import type { ElevatedCard, RoleCard, RoleCards } from '../cards/roleCards';
 import type { RequestFailure } from '../requestFailure';
 import type { FinalProgress, PendingProgress } from '../tracking/storedRequest';
 import { getActivationLimits, validateActivation } from './activationRules';
 
-export type RoleCommand =
+/** Maps to one request to the service. */
+export type RequestCommand =
   | { action: 'activate'; role: Role; details: ActivationDetails }
   | { action: 'deactivate'; role: Role }
   | { action: 'cancelRequest'; role: Role; requestId: string };
 
+export interface RenewalCommand {
+  action: 'renew';
+  role: Role;
+  details: ActivationDetails;
+  /** A lock stops the retries. */
+  isAppLocked: () => boolean;
+  /** Awaited before the deactivation, so that the user is told even if the app is then killed. */
+  scheduleWarning: () => Promise<void>;
+}
+
+export type RoleCommand = RequestCommand | RenewalCommand;
+
 export interface CommandOutcome {
   command: RoleCommand;
   progress: PendingProgress | FinalProgress;
-  /** True when the command was sent although it could not be stored. */
-  isUnrecorded?: boolean;
+  /** False for a refused command, and for a deactivation that was sent without its record. */
+  wasStored: boolean;
 }
 
 /** Returns the command that gives up the privilege that card stands for. */
-export function buildDropCommand(card: ElevatedCard): RoleCommand {
+export function buildDropCommand(card: ElevatedCard): RequestCommand {
   const { role } = card;
   return 'requestId' in card && card.requestId !== undefined
     ? { action: 'cancelRequest', role, requestId: card.requestId }
@@ -32,10 +45,14 @@ export function validateCommand(
   command: RoleCommand,
   cards: RoleCards,
 ): RequestFailure | undefined {
-  if (command.action !== 'activate') {
+  if (command.action === 'deactivate' || command.action === 'cancelRequest') {
     return undefined;
   }
-  const card = cards.eligible.find(({ role }) => role.key === command.role.key);
+  const candidates: readonly RoleCard[] =
+    command.action === 'renew'
+      ? cards.activated.filter(({ isRenewable }) => isRenewable)
+      : cards.eligible;
+  const card = candidates.find(({ role }) => role.key === command.role.key);
   if (!card) {
     return { code: 'notEligible' };
   }

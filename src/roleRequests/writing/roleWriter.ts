@@ -4,7 +4,13 @@ import type { Platform } from '../../platform/platform';
 import type { RoleRefresher } from '../catalog/roleRefresher';
 import type { RequestFailure } from '../requestFailure';
 import { buildStoredRequest, type RequestSources } from './buildStoredRequest';
-import { validateCommand, type CommandOutcome, type RoleCommand } from './roleCommand';
+import { renewRole } from './renewRole';
+import {
+  validateCommand,
+  type CommandOutcome,
+  type RequestCommand,
+  type RoleCommand,
+} from './roleCommand';
 import { buildFailure, sendCommand, type SendContext } from './sendCommand';
 
 /** One account's half of the write path. Only WritePath calls it. */
@@ -22,7 +28,7 @@ export interface RoleWriter {
 }
 
 interface RoleWriterOptions extends RequestSources {
-  platform: Pick<Platform, 'cryptoProvider' | 'networkMonitor'>;
+  platform: Pick<Platform, 'clock' | 'cryptoProvider' | 'lifecycle' | 'networkMonitor'>;
   directoryApi: DirectoryApi;
   refresher: RoleRefresher;
   signInWithClaims: SendContext['satisfyClaims'];
@@ -38,7 +44,7 @@ const STALE_CACHE_CODES: readonly RequestFailure['code'][] = [
 ];
 
 export function createRoleWriter(options: RoleWriterOptions): RoleWriter {
-  const { platform, cardStore, directoryApi, refresher, serverClock, tracker } = options;
+  const { platform, cardStore, refresher, serverClock, tracker } = options;
   const busyRoleKeys = new Set<string>();
 
   function findRefusal(command: RoleCommand): RequestFailure | undefined {
@@ -62,6 +68,26 @@ export function createRoleWriter(options: RoleWriterOptions): RoleWriter {
     }
   }
 
+  async function runRequest(
+    command: RequestCommand,
+    context: SendContext,
+  ): Promise<CommandOutcome> {
+    const request = buildStoredRequest(command, options, 'app');
+    const wasStored = tracker.storeRequests([request]);
+    // Giving up privilege matters more than its record. Gaining privilege does not.
+    if (!wasStored && command.action === 'activate') {
+      return { command, progress: buildFailure({ code: 'notStored' }, serverClock), wasStored };
+    }
+
+    tracker.trackRequest(request);
+    const update = await sendCommand(command, context);
+    tracker.updateRequest(request.localId, update);
+    if (command.action === 'cancelRequest' && update.progress.state === 'succeeded') {
+      finishCancelledActivation(command.requestId);
+    }
+    return { command, progress: update.progress, wasStored };
+  }
+
   return {
     auditWriter: options.auditWriter,
     signInWithClaims: options.signInWithClaims,
@@ -69,7 +95,7 @@ export function createRoleWriter(options: RoleWriterOptions): RoleWriter {
     reserveRole(command) {
       const refusal = findRefusal(command);
       if (refusal) {
-        return { command, progress: buildFailure(refusal, serverClock) };
+        return { command, progress: buildFailure(refusal, serverClock), wasStored: false };
       }
       busyRoleKeys.add(command.role.key);
       return undefined;
@@ -78,25 +104,16 @@ export function createRoleWriter(options: RoleWriterOptions): RoleWriter {
     releaseRole: (command) => busyRoleKeys.delete(command.role.key),
 
     async runCommand(command, satisfyClaims) {
-      const request = buildStoredRequest(command, options);
-      const isStored = tracker.storeRequests([request]);
-      // Giving up privilege matters more than its record. Gaining privilege does not.
-      if (!isStored && command.action === 'activate') {
-        return { command, progress: buildFailure({ code: 'notStored' }, serverClock) };
-      }
-
-      tracker.trackRequest(request);
-      const update = await sendCommand(command, { directoryApi, serverClock, satisfyClaims });
-      tracker.updateRequest(request.localId, update);
-
-      const { progress } = update;
-      if (command.action === 'cancelRequest' && progress.state === 'succeeded') {
-        finishCancelledActivation(command.requestId);
-      }
+      const context = { ...options, satisfyClaims };
+      const outcome =
+        command.action === 'renew'
+          ? { command, ...(await renewRole(command, context)) }
+          : await runRequest(command, context);
+      const { progress } = outcome;
       if (progress.state === 'failed' && STALE_CACHE_CODES.includes(progress.failure.code)) {
         void refresher.refreshAll();
       }
-      return { command, progress, isUnrecorded: !isStored };
+      return outcome;
     },
   };
 }

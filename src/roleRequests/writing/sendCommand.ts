@@ -5,7 +5,7 @@ import type { ServerClock } from '../../directory/serverClock';
 import type { RequestFailure } from '../requestFailure';
 import { interpretScheduleRequest } from '../tracking/interpretScheduleRequest';
 import type { FinalProgress, RequestUpdate } from '../tracking/storedRequest';
-import type { RoleCommand } from './roleCommand';
+import type { RequestCommand } from './roleCommand';
 
 export interface SendContext {
   directoryApi: DirectoryApi;
@@ -19,7 +19,7 @@ export function buildFailure(failure: RequestFailure, serverClock: ServerClock):
 }
 
 async function callDirectory(
-  command: RoleCommand,
+  command: RequestCommand,
   { directoryApi, serverClock }: SendContext,
 ): Promise<RequestUpdate> {
   const { target } = command.role;
@@ -35,7 +35,7 @@ async function callDirectory(
   return { progress, requestId: scheduleRequest.id };
 }
 
-async function sendAttempt(command: RoleCommand, context: SendContext): Promise<RequestUpdate> {
+async function sendAttempt(command: RequestCommand, context: SendContext): Promise<RequestUpdate> {
   try {
     return await callDirectory(command, context);
   } catch (error) {
@@ -48,9 +48,23 @@ async function sendAttempt(command: RoleCommand, context: SendContext): Promise<
   }
 }
 
+/** Returns a failure, or undefined once the account's token has claims. */
+export async function signInForClaims(
+  claims: string,
+  context: SendContext,
+): Promise<RequestUpdate | undefined> {
+  try {
+    await context.satisfyClaims(claims);
+    return undefined;
+  } catch (error) {
+    const failure = { code: 'signInFailed', authFailure: toAuthFailure(error) } as const;
+    return { progress: buildFailure(failure, context.serverClock) };
+  }
+}
+
 /** Sends command. After a claims challenge, it signs in with the claims and sends it once more. */
 export async function sendCommand(
-  command: RoleCommand,
+  command: RequestCommand,
   context: SendContext,
 ): Promise<RequestUpdate> {
   const update = await sendAttempt(command, context);
@@ -58,11 +72,5 @@ export async function sendCommand(
   if (progress.state !== 'failed' || progress.failure.code !== 'claimsChallenge') {
     return update;
   }
-  try {
-    await context.satisfyClaims(progress.failure.claims);
-  } catch (error) {
-    const failure = { code: 'signInFailed', authFailure: toAuthFailure(error) } as const;
-    return { progress: buildFailure(failure, context.serverClock) };
-  }
-  return sendAttempt(command, context);
+  return (await signInForClaims(progress.failure.claims, context)) ?? sendAttempt(command, context);
 }

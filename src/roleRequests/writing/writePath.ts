@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import type { StepUpResult, VerifyUser } from '../../auth/stepUp';
 import { createTaskQueue } from '../../lib/taskQueue';
@@ -13,10 +14,10 @@ export interface AccountCommand {
 
 export interface Submission {
   commands: readonly AccountCommand[];
-  /** Shown in the biometric prompt. */
-  promptReason: string;
   /** Called after the step-up has passed, before anything is sent. */
   onVerified?: () => void;
+  /** Called for each command as it finishes. */
+  onOutcome?: (outcome: CommandOutcome, commandIndex: number) => void;
 }
 
 export type SubmissionResult =
@@ -29,6 +30,24 @@ export type SubmissionResult =
 export interface WritePath {
   /** Prompts once, then sends the commands concurrently. One refusal never stops the others. */
   submitCommands(submission: Submission): Promise<SubmissionResult>;
+}
+
+const PROMPT_VERBS: Record<RoleCommand['action'], string> = {
+  activate: 'Activate',
+  renew: 'Renew',
+  deactivate: 'Deactivate',
+  cancelRequest: 'Cancel the request for',
+};
+
+/** The prompt's text comes from the commands themselves, so it names what it authorizes. */
+function buildPromptReason(commands: readonly AccountCommand[]): string {
+  const commandsByVerb = groupBy(commands, ({ command }) => PROMPT_VERBS[command.action]);
+  const phrases = Object.entries(commandsByVerb).map(([verb, [first, ...others]]) =>
+    first && others.length === 0
+      ? `${verb} ${first.command.role.displayName}`
+      : `${verb} ${others.length + 1} roles`,
+  );
+  return phrases.join('. ');
 }
 
 function selectFeedback(outcomes: readonly CommandOutcome[]): HapticFeedback {
@@ -52,7 +71,7 @@ export function createWritePath(verifyUser: VerifyUser, haptics: Haptics): Write
   const enqueueSignIn = createTaskQueue();
 
   return {
-    async submitCommands({ commands, promptReason, onVerified }) {
+    async submitCommands({ commands, onVerified, onOutcome }) {
       const refusals = commands.map(({ writer, command }) => writer.reserveRole(command));
       const reservedCommands = commands.filter((_, index) => !refusals[index]);
       // Commands of one account that are challenged for the same claims share one sign-in.
@@ -74,7 +93,7 @@ export function createWritePath(verifyUser: VerifyUser, haptics: Haptics): Write
           outcomes: refusals.filter((refusal) => refusal !== undefined),
         };
       }
-      const stepUpResult = await verifyUser(promptReason);
+      const stepUpResult = await verifyUser(buildPromptReason(reservedCommands));
       if (stepUpResult !== 'passed') {
         for (const accountCommand of reservedCommands) {
           accountCommand.writer.releaseRole(accountCommand.command);
@@ -85,7 +104,11 @@ export function createWritePath(verifyUser: VerifyUser, haptics: Haptics): Write
 
       onVerified?.();
       const outcomes = await Promise.all(
-        commands.map(async (command, index) => refusals[index] ?? runCommand(command)),
+        commands.map(async (command, index) => {
+          const outcome = refusals[index] ?? (await runCommand(command));
+          onOutcome?.(outcome, index);
+          return outcome;
+        }),
       );
       haptics.playFeedback(selectFeedback(outcomes));
       return { status: 'finished', outcomes };
