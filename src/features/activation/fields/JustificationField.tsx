@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { MAX_JUSTIFICATION_LENGTH } from '../../../roleRequests/writing/activationRules';
+import { useAccountServices } from '../../../session/serviceHooks';
+import { Chip, SPACING, TextField } from '../../../ui';
+import { getActivationHistoryStore } from '../activationHistory';
+
+interface JustificationFieldProps {
+  label?: string;
+  value: string;
+  error?: string;
+  onChange: (justification: string) => void;
+}
+
+export function JustificationField({
+  label = 'Justification',
+  value,
+  error,
+  onChange,
+}: JustificationFieldProps): ReactElement {
+  const { justifications } = useStore(getActivationHistoryStore(useAccountServices()));
+  return (
+    <View style={styles.field}>
+      <TextField
+        label={label}
+        hint={`${value.trim().length} / ${MAX_JUSTIFICATION_LENGTH}`}
+        placeholder="Why do you need this access?"
+        multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        value={value}
+        error={error}
+        onChangeText={onChange}
+      />
+      {justifications.length > 0 && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.shelf}
+          contentContainerStyle={styles.chips}
+        >
+          {justifications.map((justification) => (
+            <Chip
+              key={justification}
+              label={justification}
+              icon="history"
+              style={styles.chip}
+              onPress={() => onChange(justification)}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+  shelf: { marginHorizontal: -SPACING.l },
+  chips: { gap: SPACING.s, paddingHorizontal: SPACING.l, paddingVertical: SPACING.xs },
+  chip: { maxWidth: 260 },
+});

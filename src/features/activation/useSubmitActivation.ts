@@ -1,0 +1,105 @@
+import { useStore } from 'zustand';
+import type { ActivationDetails } from '../../directory/roles';
+import { defineRouteStore } from '../../navigation/routeStore';
+import { useAppNavigation } from '../../navigation/stack';
+import type { CommandOutcome, RoleCommand } from '../../roleRequests/writing/roleCommand';
+import { useAccountServices, useServices } from '../../session/serviceHooks';
+import { useLockService } from '../lock/lockHooks';
+import { useStepUpFailureToast } from '../lock/useStepUpFailureToast';
+import { useReminderService } from '../reminders/reminderService';
+import { getRolesViewStore, showActiveSegment } from '../roles/rolesViewStore';
+import { discardDraft } from './activationDraft';
+import { recordActivation } from './activationHistory';
+import { capDuration, type ActivationTarget } from './planActivation';
+import type { ActivationForm } from './useActivationForm';
+
+const useSubmissionStore = defineRouteStore({ isVerifying: false });
+
+export function useSubmitActivation(form: ActivationForm): {
+  isVerifying: boolean;
+  submitActivation: () => void;
+} {
+  const { intent, plan } = form;
+  const navigation = useAppNavigation();
+  const { haptics } = useServices().platform;
+  const account = useAccountServices();
+  const { activationResults, writer, writePath } = account;
+  const lockService = useLockService();
+  const reminderService = useReminderService();
+  const showStepUpFailure = useStepUpFailureToast();
+  const submissionStore = useSubmissionStore();
+
+  function buildCommand(target: ActivationTarget, formDetails: ActivationDetails): RoleCommand {
+    const { action, role } = target;
+    const details = {
+      ...formDetails,
+      durationMinutes: capDuration(target, formDetails.durationMinutes),
+    };
+    return action === 'activate'
+      ? { action, role, details }
+      : {
+          action,
+          role,
+          details,
+          isAppLocked: lockService.isLocked,
+          scheduleWarning: reminderService.syncNotifications,
+        };
+  }
+
+  function handleOutcomes(outcomes: readonly CommandOutcome[], details: ActivationDetails): void {
+    for (const { command, progress, wasStored } of outcomes) {
+      // A stored request reports its own result.
+      if (!wasStored) {
+        activationResults.addResult({
+          role: command.role,
+          details,
+          isRenewal: command.action === 'renew',
+          progress,
+        });
+      }
+    }
+    if (outcomes.every(({ progress }) => !('failure' in progress))) {
+      discardDraft(account, intent);
+    }
+    if (outcomes.some(({ progress }) => progress.state !== 'failed')) {
+      void reminderService.requestPermission();
+    } else if (!intent.isRenewal) {
+      getRolesViewStore(account).setState({ segment: 'eligible' });
+    }
+  }
+
+  async function sendActivation(details: ActivationDetails): Promise<void> {
+    submissionStore.setState({ isVerifying: true });
+    if (intent.isRenewal) {
+      await reminderService.requestPermission();
+    }
+    const roles = plan.targets.map(({ role }) => role);
+    const result = await writePath.submitCommands({
+      commands: plan.targets.map((target) => ({ writer, command: buildCommand(target, details) })),
+      onVerified() {
+        activationResults.clearResults();
+        recordActivation(account, roles, details);
+        showActiveSegment(account);
+        navigation.popTo('Roles');
+      },
+    });
+    submissionStore.setState({ isVerifying: false });
+    if (result.status === 'notVerified') {
+      showStepUpFailure(result.stepUpResult);
+    } else {
+      handleOutcomes(result.outcomes, details);
+    }
+  }
+
+  return {
+    isVerifying: useStore(submissionStore).isVerifying,
+    submitActivation() {
+      const details = form.submitForm();
+      if (!details) {
+        haptics.playFeedback('error');
+      } else if (!submissionStore.getState().isVerifying) {
+        void sendActivation(details);
+      }
+    },
+  };
+}

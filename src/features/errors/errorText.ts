@@ -1,0 +1,62 @@
+/** User-facing text for a failure. */
+export interface ErrorText {
+  /** What happened. */
+  title: string;
+  /** What to do next. */
+  message: string;
+  /** Codes and IDs, shown under "Details". */
+  details?: string;
+}
+
+export const OFFLINE_TEXT: ErrorText = {
+  title: 'You’re offline',
+  message: 'Connect to the internet, then try again.',
+};
+
+export const UNTRUSTED_NETWORK_TEXT: ErrorText = {
+  title: 'Untrusted network connection',
+  message:
+    'This network didn’t present Microsoft’s certificate, so nothing was sent. Use mobile data or another network.',
+};
+
+export const SERVICE_UNAVAILABLE_TEXT: ErrorText = {
+  title: 'Microsoft’s service isn’t responding',
+  message: 'Try again in a moment.',
+};
+
+export const MALFORMED_RESPONSE_TEXT: ErrorText = {
+  title: 'Microsoft’s response couldn’t be read',
+  message: 'Try again. If it keeps happening, use another network.',
+};
+
+export const MISSING_CONSENT_TEXT: ErrorText = {
+  title: 'Missing role-management permission or admin consent',
+  message: 'Ask an administrator to grant admin consent to this app’s registration.',
+};
+
+export const CONDITIONAL_ACCESS_TEXT: ErrorText = {
+  title: 'Blocked by Conditional Access',
+  message:
+    'Ask an administrator to check the sign-in log. This iPhone may need to be enrolled, with Microsoft’s Enterprise SSO plug-in.',
+};
+
+export const SESSION_EXPIRED_TEXT: ErrorText = {
+  title: 'Your session has ended',
+  message: 'Sign in again to continue.',
+};
+
+/** Adds what the service itself said to text. diagnostics is keyed by label. */
+export function addServiceText(
+  { title, message }: ErrorText,
+  serviceMessage: string | undefined,
+  diagnostics: Readonly<Record<string, string | number | undefined>>,
+): ErrorText {
+  return {
+    title,
+    message:
+      serviceMessage === undefined ? message : `${message} Microsoft says: ${serviceMessage}`,
+    details: Object.entries(diagnostics)
+      .flatMap(([label, value]) => (value === undefined ? [] : `${label}: ${value}`))
+      .join('\n'),
+  };
+}

@@ -1,0 +1,81 @@
+import unionBy from 'lodash/unionBy';
+import xorBy from 'lodash/xorBy';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { Role } from '../../directory/roles';
+import { buildRoleCard } from '../../roleRequests/cards/deriveRoleCards';
+import { useAccountServices } from '../../session/serviceHooks';
+import { Checkmark, FieldError, FieldLabel, SearchField, SPACING, Text, Touchable } from '../../ui';
+import { describeRole, describeScope } from '../roleDisplay/describeRole';
+import { RoleHeading } from '../roleDisplay/RoleHeading';
+import { searchRoles } from '../roles/eligible/searchRoles';
+
+interface PresetRolePickerProps {
+  selectedRoles: readonly Role[];
+  error?: string;
+  onChange: (roles: readonly Role[]) => void;
+}
+
+/** The picker is part of a scrolling form, so it is kept short instead of being virtualized. */
+const MAX_UNSELECTED_ROW_COUNT = 20;
+
+export function PresetRolePicker({
+  selectedRoles,
+  error,
+  onChange,
+}: PresetRolePickerProps): ReactElement {
+  const { catalog, metadataStore } = useAccountServices();
+  const listsByKind = useStore(catalog.listStore);
+  const metadata = useStore(metadataStore);
+  const [searchText, setSearchText] = useState('');
+  // The roles selected at the start come first, and rows keep their position when toggled.
+  const [initialRoles] = useState(selectedRoles);
+  const cards = useMemo(() => {
+    const eligibleRoles = Object.values(listsByKind).flatMap((lists) =>
+      lists.eligibleRoles.map(({ role }) => role),
+    );
+    return unionBy(initialRoles, eligibleRoles, 'key').map((role) => buildRoleCard(role, metadata));
+  }, [initialRoles, listsByKind, metadata]);
+
+  const isSelected = (role: Role): boolean => selectedRoles.some(({ key }) => key === role.key);
+  const matchingCards = searchRoles(cards, searchText);
+  const visibleCards = matchingCards.filter(
+    ({ role }, index) => index < initialRoles.length + MAX_UNSELECTED_ROW_COUNT || isSelected(role),
+  );
+  const hiddenCount = matchingCards.length - visibleCards.length;
+
+  return (
+    <View style={styles.picker}>
+      <FieldLabel label="Roles" hint={`${selectedRoles.length} selected`} />
+      <FieldError error={error} />
+      <SearchField label="Find a role" value={searchText} onChangeText={setSearchText} />
+      {visibleCards.map((card) => (
+        <Touchable
+          key={card.role.key}
+          role="checkbox"
+          aria-checked={isSelected(card.role)}
+          aria-label={describeRole(card)}
+          style={styles.row}
+          onPress={() => onChange(xorBy(selectedRoles, [card.role], 'key'))}
+        >
+          <RoleHeading
+            role={card.role}
+            caption={describeScope(card)}
+            trailing={<Checkmark isChecked={isSelected(card.role)} />}
+          />
+        </Touchable>
+      ))}
+      {(hiddenCount > 0 || visibleCards.length === 0) && (
+        <Text variant="caption1" color="textSecondary" isCentered>
+          {hiddenCount > 0 ? `Search to find ${hiddenCount} more.` : 'No matching roles'}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: SPACING.s },
+  row: { paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,123 @@
+import noop from 'lodash/noop';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createRequiredContext } from '../../lib/createRequiredContext';
+import { memoizeByOwner } from '../../lib/memoizeByOwner';
+import type { ReadonlyStore } from '../../lib/store';
+import { createTaskQueue } from '../../lib/taskQueue';
+import type { LocalNotification, NotificationPermission, Unsubscribe } from '../../platform/device';
+import { subscribeToForeground } from '../../platform/subscribeToForeground';
+import { CACHE_KEY_PREFIX } from '../../roleRequests/catalog/roleLists';
+import type { AccountServices } from '../../session/accountServices';
+import type { CoreServices } from '../../session/coreServices';
+import { subscribeToAllCards } from '../../session/subscribeToAllCards';
+import { createPersistedStore } from '../../storage/jsonStorage';
+import { createNotificationSync } from './notificationSync';
+import { planReminders } from './planReminders';
+
+/** Derives the scheduled notifications from every account's state, whenever that changes. */
+export interface ReminderService {
+  settingStore: StoreApi<{ remindsBeforeExpiry: boolean }>;
+  permissionStore: ReadonlyStore<{ permission?: NotificationPermission }>;
+  /** Prompts the first time only. */
+  requestPermission(): Promise<NotificationPermission>;
+  /** Resolves once the notifications match the current state. */
+  syncNotifications(): Promise<void>;
+  addDeactivationReminder(account: AccountServices, roleKey: string, serverTimeMs: number): void;
+  /** organisationId is the one whose reminder was tapped. It may have been removed since. */
+  subscribeToTaps(listener: (organisationId: string | undefined) => void): Unsubscribe;
+}
+
+export const [ReminderContext, useReminderService] =
+  createRequiredContext<ReminderService>('Reminders');
+
+const ID_SEPARATOR = '/';
+
+const getDeactivationTimeStore = memoizeByOwner(({ storage }: AccountServices) =>
+  createPersistedStore<Record<string, number>>(
+    storage,
+    `${CACHE_KEY_PREFIX}deactivationReminders`,
+    {},
+  ),
+);
+
+export function createReminderService({
+  platform,
+  sessionManager,
+  storage,
+}: CoreServices): ReminderService {
+  const { clock, lifecycle, notificationScheduler } = platform;
+  const settingStore = createPersistedStore(storage, 'reminderSettings', {
+    remindsBeforeExpiry: true,
+  });
+  const permissionStore = createStore<{ permission?: NotificationPermission }>(() => ({}));
+  const applyNotifications = createNotificationSync(platform);
+  const enqueueSync = createTaskQueue();
+  let queuedSync: Promise<void> | undefined;
+
+  function planNotifications(
+    ownerId: string,
+    account: AccountServices | undefined,
+  ): LocalNotification[] {
+    if (!account) {
+      return [];
+    }
+    const skewMs = account.serverClock.getTimeMs() - clock.getWallTimeMs();
+    return planReminders({
+      ...settingStore.getState(),
+      cards: account.cardStore.getState(),
+      requests: account.requestStore.getState().requests,
+      deactivationTimesByRoleKey: getDeactivationTimeStore(account).getState(),
+    }).map(({ key, title, body, serverTimeMs }) => ({
+      id: `${ownerId}${ID_SEPARATOR}${key}`,
+      title: account.isDemo ? `Demo: ${title}` : title,
+      body,
+      wallTimeMs: serverTimeMs - skewMs,
+    }));
+  }
+
+  /** Calls made before a queued sync starts share it. A failed sync is repeated by the next change. */
+  function syncNotifications(): Promise<void> {
+    queuedSync ??= enqueueSync(() => {
+      queuedSync = undefined;
+      const { sessions, demoSession } = sessionManager.store.getState();
+      return applyNotifications([
+        ...sessions.flatMap((session) =>
+          planNotifications(session.organisation.id, session.accountServices),
+        ),
+        ...planNotifications('demo', demoSession?.accountServices),
+      ]);
+    }).catch(noop);
+    return queuedSync;
+  }
+
+  async function storePermission(
+    read: Promise<NotificationPermission>,
+  ): Promise<NotificationPermission> {
+    const permission = await read.catch(() => 'denied' as const);
+    permissionStore.setState({ permission });
+    await syncNotifications();
+    return permission;
+  }
+
+  const refreshPermission = (): void => void storePermission(notificationScheduler.getPermission());
+
+  subscribeToAllCards(sessionManager.store, () => void syncNotifications());
+  settingStore.subscribe(() => void syncNotifications());
+  subscribeToForeground(lifecycle, refreshPermission);
+  refreshPermission();
+
+  return {
+    settingStore,
+    permissionStore,
+    syncNotifications,
+    requestPermission: () => storePermission(notificationScheduler.requestPermission()),
+
+    addDeactivationReminder(account, roleKey, serverTimeMs) {
+      getDeactivationTimeStore(account).setState({ [roleKey]: serverTimeMs });
+      void syncNotifications();
+    },
+
+    subscribeToTaps: (listener) =>
+      notificationScheduler.subscribeToTaps((id) => listener(id.split(ID_SEPARATOR)[0])),
+  };
+}

@@ -1,0 +1,83 @@
+import { useRef, type ComponentProps, type ReactElement } from 'react';
+import { CLOUDS } from '../../config/clouds';
+import { useAppNavigation } from '../../navigation/stack';
+import { ListRow, ListSection, TextField, type TextFieldHandle } from '../../ui';
+import { MANAGED_LABEL, MANAGED_ROW_PROPS } from '../branding/managedLabel';
+import { getPermissionSetName } from './PermissionChoiceSheet';
+import type { IdField, SetupForm } from './setupDraft';
+
+interface SetupFieldsProps {
+  form: SetupForm;
+  onSubmit: () => void;
+}
+
+export function SetupFields({ form, onSubmit }: SetupFieldsProps): ReactElement {
+  const navigation = useAppNavigation();
+  const tenantFieldRef = useRef<TextFieldHandle>(null);
+  const { values, managedConfig } = form;
+  const { usesRegisteredPermissions } = values;
+
+  function getFieldProps(field: IdField): Omit<ComponentProps<typeof TextField>, 'label'> {
+    return {
+      value: values[field],
+      error: form.errors[field],
+      readOnly: field in managedConfig,
+      hint: field in managedConfig ? MANAGED_LABEL : undefined,
+      isMonospace: true,
+      autoCapitalize: 'none',
+      autoComplete: 'off',
+      autoCorrect: false,
+      spellCheck: false,
+      onChangeText: (text) => form.updateValues({ [field]: text }),
+      onBlur() {
+        if (values[field] !== '') {
+          form.checkField(field);
+        }
+      },
+    };
+  }
+
+  return (
+    <>
+      <TextField
+        {...getFieldProps('clientId')}
+        label="Client ID"
+        placeholder="00000000-0000-0000-0000-000000000000"
+        keyboardType="ascii-capable"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => tenantFieldRef.current?.focus()}
+      />
+      <TextField
+        {...getFieldProps('tenantId')}
+        ref={tenantFieldRef}
+        label="Tenant ID or domain"
+        placeholder="contoso.onmicrosoft.com"
+        keyboardType="url"
+        returnKeyType="done"
+        onSubmitEditing={onSubmit}
+      />
+      <ListSection>
+        <ListRow
+          title="Cloud"
+          value={CLOUDS[values.cloudId].displayName}
+          {...('cloudId' in managedConfig
+            ? MANAGED_ROW_PROPS
+            : { hasChevron: true, onPress: () => navigation.navigate('CloudChoice') })}
+        />
+        <ListRow
+          title="Permissions"
+          value={getPermissionSetName(usesRegisteredPermissions)}
+          {...('usesRegisteredPermissions' in managedConfig
+            ? MANAGED_ROW_PROPS
+            : { hasChevron: true, onPress: () => navigation.navigate('PermissionChoice') })}
+        />
+        <ListRow
+          title="How to register the app"
+          hasChevron
+          onPress={() => navigation.navigate('RegistrationHelp', { usesRegisteredPermissions })}
+        />
+      </ListSection>
+    </>
+  );
+}

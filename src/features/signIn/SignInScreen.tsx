@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices, useSessionState } from '../../session/serviceHooks';
+import { Screen, ScrollContent, SPACING, Text, useTheme } from '../../ui';
+import { useBranding } from '../branding/useBranding';
+import { AuditLogButton } from './AuditLogButton';
+import { RingedAppMark, SignInGradient } from './SignInArtwork';
+import { SignInPanel } from './SignInPanel';
+
+export function SignInScreen(): ReactElement {
+  const { colors } = useTheme();
+  const { appTitle, tagline } = useBranding();
+  const { auditLog } = useServices();
+  const isSigningIn = useSessionState().currentSession?.status === 'signingIn';
+
+  return (
+    <Screen
+      backdrop={{ artwork: <SignInGradient />, topColor: colors.heroStart }}
+      footer={<SignInPanel />}
+    >
+      <ScrollContent style={styles.hero}>
+        <RingedAppMark />
+        <Text role="heading" variant="largeTitle" color="onHero" isCentered style={styles.title}>
+          {appTitle}
+        </Text>
+        <Text color="onHero" isCentered>
+          {tagline}
+        </Text>
+      </ScrollContent>
+      {auditLog.getLastSeq() > 0 && !isSigningIn && (
+        <View style={styles.corner}>
+          <AuditLogButton />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', justifyContent: 'center', gap: SPACING.s, overflow: 'hidden' },
+  title: { marginTop: SPACING.xxl },
+  corner: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+});
