@@ -22,5 +22,8 @@ function findChromium(): string {
 
 /** Selects the system's Chromium, so that Playwright downloads no browser. */
 export function getChromiumLaunchOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ['--font-render-hinting=none', '--disable-quic'] };
+  return {
+    executablePath: findChromium(),
+    args: ['--font-render-hinting=none', '--disable-gpu', '--disable-quic'],
+  };
 }

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../../src/platform/device';
+import { waitForState } from '../waitForState';
 import type { DeviceState, FakeDevice } from './fakeDevice';
 
 /** One launch of the app on a FakeDevice. */
@@ -42,16 +43,6 @@ export function startAppProcess(device: FakeDevice): AppProcess {
         }
       }),
 
-    waitUntil: (isReached) =>
-      new Promise((resolve) => {
-        const unsubscribe = device.subscribe(resolveIfReached);
-        function resolveIfReached(): void {
-          if (isReached(device.getState())) {
-            unsubscribe();
-            resolve();
-          }
-        }
-        resolveIfReached();
-      }),
+    waitUntil: (isReached) => waitForState(device, isReached),
   };
 }

@@ -1,0 +1,72 @@
+import { ROLE_PERMISSIONS, SAMPLE_TENANT } from '../fakeTenant/sampleTenant';
+import { getCurrentAccount } from '../prepareInstallation';
+import { buildSampleTenant, RUNNING } from './sampleData';
+import type { Scenarios } from './scenario';
+import { enterText, pressButton, pressControl, waitForText } from './userActions';
+
+const tenants = [
+  buildSampleTenant({ 'User Administrator': RUNNING }),
+  buildSampleTenant(
+    { 'Exchange Administrator': RUNNING, 'Intune Administrator': RUNNING },
+    'fabrikam.example',
+  ),
+  buildSampleTenant({}, 'northwind.example'),
+];
+
+const openSwitcher = (): Promise<void> => pressButton(/^Switch organisation/);
+
+export const SCENARIOS: Scenarios = {
+  organisations: {
+    tenants,
+    arrange: ({ cloud }) => cloud.callControl('revokeSessions', 'northwind.example'),
+    async act() {
+      await openSwitcher();
+      await waitForText('Needs sign-in');
+    },
+  },
+  'organisations-empty': {
+    installation: 'fresh',
+    async act() {
+      await pressButton('Try demo');
+      await openSwitcher();
+    },
+  },
+  'organisations-add': {
+    async act() {
+      await openSwitcher();
+      await pressButton('Add organisation');
+    },
+  },
+  'organisations-edit': {
+    tenants,
+    async act() {
+      await openSwitcher();
+      await pressButton('Edit fabrikam.example');
+    },
+  },
+  'organisations-active-elsewhere': { tenants },
+  'organisations-needs-sign-in': {
+    tenants,
+    arrange: ({ cloud }) => cloud.callControl('revokeSessions'),
+    act: () => waitForText('Your session has ended'),
+  },
+  'organisations-deactivate-all': {
+    tenants,
+    async act() {
+      await pressButton('Deactivate all');
+      await pressControl('switch', 'Include every organisation');
+    },
+  },
+  groups: {
+    arrange: ({ services }) => getCurrentAccount(services).setGroupsEnabled(true),
+    act: () => enterText('Search roles and scopes', 'group', 'searchbox'),
+  },
+  'groups-no-consent': {
+    tenants: [{ ...SAMPLE_TENANT, settings: { consentedPermissions: ROLE_PERMISSIONS } }],
+    async act() {
+      await pressButton('Settings');
+      await pressControl('switch', 'PIM for Groups');
+      await waitForText('Groups need admin consent');
+    },
+  },
+};
