@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
+import { DeviceSecurityContext } from '../features/deviceSecurity/deviceSecurityHooks';
 import { LockContext } from '../features/lock/lockHooks';
 import { ReminderContext } from '../features/reminders/reminderService';
 import { AccountContext, ServicesContext } from '../session/serviceHooks';
@@ -29,7 +30,9 @@ export function App({ services }: { services: Services }): ReactElement {
             <ToasterContext value={services.toaster}>
               <ThemeContext value={theme}>
                 <ReduceMotionContext value={useReduceMotionSetting()}>
-                  <RootNavigator />
+                  <DeviceSecurityContext value={services.deviceSecurityService}>
+                    <RootNavigator />
+                  </DeviceSecurityContext>
                 </ReduceMotionContext>
               </ThemeContext>
             </ToasterContext>

@@ -1,3 +1,7 @@
+import {
+  createDeviceSecurityService,
+  type DeviceSecurityService,
+} from '../features/deviceSecurity/deviceSecurityService';
 import { createLockService, type LockService } from '../features/lock/lockService';
 import { createReminderService, type ReminderService } from '../features/reminders/reminderService';
 import type { Platform } from '../platform/platform';
@@ -5,6 +9,7 @@ import { createCoreServices, type CoreServices } from '../session/coreServices';
 import { createToaster, type Toaster } from '../ui/toast/toaster';
 
 export interface Services extends CoreServices {
+  deviceSecurityService: DeviceSecurityService;
   lockService: LockService;
   reminderService: ReminderService;
   toaster: Toaster;
@@ -15,6 +20,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const coreServices = await createCoreServices(platform);
   return {
     ...coreServices,
+    deviceSecurityService: createDeviceSecurityService(coreServices),
     lockService: createLockService(coreServices),
     reminderService: createReminderService(coreServices),
     toaster: createToaster(platform.clock),
