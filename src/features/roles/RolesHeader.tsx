@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppNavigation } from '../../navigation/stack';
-import { listElevatedCards } from '../../roleRequests/cards/roleCards';
+import {
+  listElevatedCards,
+  type ElevatedCard,
+  type RoleCards,
+} from '../../roleRequests/cards/roleCards';
 import { useAccountServices, useRoleCards, useServices } from '../../session/serviceHooks';
 import {
   Avatar,
@@ -17,6 +21,17 @@ import {
 } from '../../ui';
 import { useOrganisationName } from '../organisations/useOrganisationName';
 import { getRolesViewStore, type Segment } from './rolesViewStore';
+
+const NOT_STARTED_STATES: readonly ElevatedCard['state'][] = [
+  'awaitingApproval',
+  'scheduled',
+  'cancelling',
+];
+
+/** Counts the roles that the user holds, or may hold, at this moment. */
+function countHeldRoles(cards: RoleCards): number {
+  return listElevatedCards(cards).filter(({ state }) => !NOT_STARTED_STATES.includes(state)).length;
+}
 
 export function RolesHeader(): ReactElement {
   const { colors } = useTheme();
@@ -76,7 +91,7 @@ export function RolesHeader(): ReactElement {
       <View style={styles.segments}>
         <SegmentedControl
           segments={[
-            { value: 'active', label: 'Active', count: listElevatedCards(cards).length },
+            { value: 'active', label: 'Active', count: countHeldRoles(cards) },
             { value: 'eligible', label: 'Eligible', count: cards.eligible.length },
           ]}
           selectedValue={selectedSegment}
@@ -88,7 +103,13 @@ export function RolesHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.l, paddingRight: 6 },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: SPACING.xs,
+    paddingLeft: SPACING.l,
+    paddingRight: 6,
+  },
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.m },
   organisation: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   shrinkable: { flexShrink: 1 },

@@ -24,7 +24,13 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SIZE / Number(typography.fontSize)}
-      style={[typography, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      // In a wrapping row, maxWidth makes long text wrap instead of overflowing.
+      style={[
+        typography,
+        { color: colors[color], maxWidth: '100%' },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
       {...textProps}
     />
   );

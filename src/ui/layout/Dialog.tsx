@@ -1,5 +1,5 @@
 import { use, type ReactElement, type ReactNode } from 'react';
-import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useEasedValue } from '../accessibility';
 import { BLACK } from '../theme/brandColors';
@@ -8,6 +8,7 @@ import { createThemedStyles, useTheme } from '../theme/theme';
 import { ButtonBar } from './ButtonBar';
 import { EdgeFill } from './EdgeFill';
 import { ScreenChromeContext, useStatusBarStyle } from './screenChrome';
+import { ScrollContent } from './ScrollContent';
 
 interface DialogProps {
   accessibilityLabel: string;
@@ -49,9 +50,9 @@ export function Dialog({
         aria-label={accessibilityLabel}
         style={[styles.panel, { transform: [{ translateY }] }]}
       >
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollContent hasOverflowDivider style={styles.content}>
           {children}
-        </ScrollView>
+        </ScrollContent>
         <ButtonBar>{buttons}</ButtonBar>
         <EdgeFill edge="bottom" color={colors.surface} />
       </Animated.View>
@@ -70,5 +71,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.l, paddingHorizontal: SPACING.l, paddingVertical: SPACING.s },
+  content: { paddingVertical: SPACING.s },
 }));

@@ -61,7 +61,9 @@ export function Sheet(props: SheetProps): ReactElement {
           </View>
         </View>
         <View style={styles.fill}>
-          <ScrollContent style={styles.content}>{props.children}</ScrollContent>
+          <ScrollContent hasOverflowDivider={Boolean(buttons)} style={styles.content}>
+            {props.children}
+          </ScrollContent>
           {toast}
         </View>
         {Boolean(buttons) && <ButtonBar>{buttons}</ButtonBar>}

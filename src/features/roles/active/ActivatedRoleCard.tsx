@@ -32,7 +32,7 @@ function RemainingTime({
     return <Badge label="No end time" tone="neutral" />;
   }
   return (
-    <View>
+    <View style={cardStyles.status}>
       <CountdownText endTimeMs={endTimeMs} isEndingSoon={isEndingSoon} />
       <Text variant="caption1" color="textSecondary">
         {isEndingSoon

@@ -11,5 +11,6 @@ export const cardStyles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: SPACING.s,
   },
+  status: { maxWidth: '100%' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, maxWidth: '100%' },
 });
