@@ -3,11 +3,16 @@ import type { TenantConfig } from './tenantConfig';
 export type Classification = 'CUI' | 'SECRET' | 'TOP_SECRET' | 'TS_SCI';
 
 export interface ManagedKeyReport {
+  /** The key as the MDM spelled it. */
   key: string;
   /** The value as the MDM sent it. */
   rawText: string;
+  /** An unknown key, a second spelling of a key and an empty value are `ignored`. */
+  status: 'applied' | 'rejected' | 'ignored';
   /** User-facing text. Undefined when the value was applied. */
-  rejectionCause?: string;
+  cause?: string;
+  /** User-facing text that names the fallback for a rejected value, if the key has one. */
+  effectText?: string;
 }
 
 /** The validated MDM configuration. */

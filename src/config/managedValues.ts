@@ -13,13 +13,18 @@ function createSchemaParser<Value>(schema: Joi.Schema<Value>, error: string): Va
   };
 }
 
-/** Matches the keys of choices, ignoring case, spaces and punctuation. */
+/** Removes the differences of case, spacing and punctuation between spellings of one name. */
+export function normalizeName(text: string): string {
+  return text.toUpperCase().replace(/[\s_/()\u2010-\u2015-]/g, '');
+}
+
+/** The keys of choices are normalized names. */
 function createChoiceParser<Value>(
   choices: Readonly<Record<string, Value>>,
   error: string,
 ): ValueParser<Value> {
   return (text) => {
-    const value = choices[text.toUpperCase().replace(/[\s_/()-]/g, '')];
+    const value = choices[normalizeName(text)];
     return value === undefined ? { error } : { value };
   };
 }

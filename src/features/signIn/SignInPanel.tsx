@@ -76,9 +76,7 @@ export function SignInPanel(): ReactElement {
   const deviceFailure = useDeviceFailure();
   const failure = deviceFailure ?? sessionFailure;
   const isBlocked = isSignInBlocked(policy, organisation);
-  const blockerLines = policy.signInBlockers.map(
-    ({ key, rejectionCause = '' }) => `${key}: ${rejectionCause}`,
-  );
+  const blockerLines = policy.signInBlockers.map(({ key, cause = '' }) => `${key}: ${cause}`);
 
   return (
     <View style={styles.panel}>
