@@ -2,6 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { AppMark, RADIUS, useTheme } from '../../ui';
+import { HERO_RING_OPACITY } from '../../ui/theme/brandColors';
 
 const RING_DIAMETERS = [186, 300, 440];
 
@@ -22,7 +23,7 @@ export function SignInGradient(): ReactElement {
 }
 
 export function RingedAppMark(): ReactElement {
-  const backgroundColor = useTheme().colors.onHero;
+  const backgroundColor = useTheme().colors.heroRing;
   return (
     <View style={styles.mark}>
       {RING_DIAMETERS.map((width) => (
@@ -35,5 +36,5 @@ export function RingedAppMark(): ReactElement {
 
 const styles = StyleSheet.create({
   mark: { alignItems: 'center', justifyContent: 'center' },
-  ring: { position: 'absolute', borderRadius: RADIUS.pill, opacity: 0.035 },
+  ring: { position: 'absolute', borderRadius: RADIUS.pill, opacity: HERO_RING_OPACITY },
 });

@@ -1,22 +1,28 @@
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 import mixPlugin from 'colord/plugins/mix';
+import type { Palette } from './palette';
 
 extend([a11yPlugin, mixPlugin]);
 
 export const WHITE = '#ffffff';
 export const BLACK = '#000000';
 
-export interface BrandColors {
+interface HeroColors {
+  /** The gradient behind Sign-in. */
+  heroStart: string;
+  heroEnd: string;
+  /** The rings around Sign-in's app mark, each drawn with HERO_RING_OPACITY. */
+  heroRing: string;
+  onHero: string;
+}
+
+export interface BrandColors extends HeroColors {
   /** The fill of primary buttons. */
   brand: string;
   onBrand: string;
   brandText: string;
   brandTint: string;
-  /** The gradient behind Sign-in. */
-  heroStart: string;
-  heroEnd: string;
-  onHero: string;
 }
 
 interface BrandInput {
@@ -24,10 +30,13 @@ interface BrandInput {
   /** The starting point for brandText, and for the dark theme's fill. */
   accentColor: string;
   isDark: boolean;
-  canvas: string;
-  surface: string;
+  palette: Palette;
 }
 
+export const HERO_RING_OPACITY = 0.035;
+
+/** The combined opacity where all three rings overlap, rounded up. */
+const MAX_RING_OPACITY = 0.11;
 const MIX_STEP = 0.04;
 
 export function mixColors(color: string, otherColor: string, otherRatio: number): string {
@@ -36,7 +45,7 @@ export function mixColors(color: string, otherColor: string, otherRatio: number)
 
 /** Either white or black always reaches 4.5:1. */
 export function selectLabelColor(backgroundColor: string): string {
-  return colord(WHITE).isReadable(backgroundColor) ? WHITE : BLACK;
+  return isReadableOn(WHITE, backgroundColor) ? WHITE : BLACK;
 }
 
 /** Returns a variant of backgroundColor on which its label has more contrast. */
@@ -45,26 +54,53 @@ export function moveAwayFromLabel(backgroundColor: string, ratio: number): strin
   return mixColors(backgroundColor, oppositeColor, ratio);
 }
 
-/** Mixes as little of limitColor into color as reaches 4.5:1 on every background. */
-function raiseContrast(color: string, limitColor: string, backgrounds: readonly string[]): string {
+function isReadableOn(foreground: string, ...backgrounds: string[]): boolean {
+  return backgrounds.every((background) => colord(foreground).isReadable(background));
+}
+
+/** Mixes as little of limitColor into color as satisfies predicate. */
+function mixUntil(
+  color: string,
+  limitColor: string,
+  predicate: (candidate: string) => boolean,
+): string {
   for (let ratio = 0; ratio < 1; ratio += MIX_STEP) {
     const candidate = mixColors(color, limitColor, ratio);
-    if (backgrounds.every((background) => colord(candidate).isReadable(background))) {
+    if (predicate(candidate)) {
       return candidate;
     }
   }
   return limitColor;
 }
 
-export function deriveBrandColors(input: BrandInput): BrandColors {
-  const { brandColor, accentColor, isDark, canvas, surface } = input;
+function deriveHeroColors({ brandColor, isDark }: BrandInput): HeroColors {
+  // The dark theme also draws heroStart behind Lock's white text.
+  const darkShade = colord({ ...colord(brandColor).toHsl(), l: 15 }).toHex();
+  const heroStart = isDark
+    ? mixUntil(brandColor, darkShade, (color) => isReadableOn(WHITE, color))
+    : brandColor;
+  const onHero = selectLabelColor(heroStart);
+  const heroRing = mixUntil(onHero, heroStart, (color) =>
+    isReadableOn(onHero, mixColors(heroStart, color, MAX_RING_OPACITY)),
+  );
+  return { heroStart, heroEnd: moveAwayFromLabel(heroStart, 0.48), heroRing, onHero };
+}
+
+function deriveBrandTint({ brandColor, isDark, palette: { neutrals } }: BrandInput): string {
   const { h, s } = colord(brandColor).toHsl();
-  const brandTint = colord({ h, s: s * (isDark ? 0.75 : 0.9), l: isDark ? 17 : 95.5 }).toHex();
-  const brandText = raiseContrast(accentColor, isDark ? WHITE : BLACK, [
-    canvas,
-    surface,
-    brandTint,
-  ]);
+  const tint = colord({ h, s: s * (isDark ? 0.75 : 0.9), l: isDark ? 17 : 95.5 }).toHex();
+  return mixUntil(tint, neutrals.surface, (color) => isReadableOn(neutrals.textSecondary, color));
+}
+
+export function deriveBrandColors(input: BrandInput): BrandColors {
+  const { brandColor, accentColor, isDark, palette } = input;
+  const { canvas, surface, surfacePressed } = palette.neutrals;
+  const { danger, warning } = palette.statuses;
+  const brandTint = deriveBrandTint(input);
+  const noticeFills = [brandTint, danger.background, warning.background];
+  const brandText = mixUntil(accentColor, isDark ? WHITE : BLACK, (color) =>
+    isReadableOn(color, canvas, surface, surfacePressed, ...noticeFills),
+  );
   // A fill that is too pale to stand out from the surface gives way to the readable variant.
   const brand = !isDark && colord(brandColor).contrast(surface) >= 1.5 ? brandColor : brandText;
 
@@ -73,8 +109,6 @@ export function deriveBrandColors(input: BrandInput): BrandColors {
     onBrand: selectLabelColor(brand),
     brandText,
     brandTint,
-    heroStart: brandColor,
-    heroEnd: moveAwayFromLabel(brandColor, 0.48),
-    onHero: selectLabelColor(brandColor),
+    ...deriveHeroColors(input),
   };
 }

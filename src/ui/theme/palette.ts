@@ -25,7 +25,7 @@ export const LIGHT_PALETTE = {
   statuses: {
     neutral: { foreground: '#616161', background: lightTokens.neutralBackground5.rest },
     success: { foreground: '#107c10', background: '#e9f6e9' },
-    warning: { foreground: '#bc4b09', background: '#fff4ec' },
+    warning: { foreground: '#b44708', background: '#fff4ec' },
     danger: { foreground: '#c50f1f', background: '#fdf0f1' },
   },
   tints: {
@@ -41,7 +41,9 @@ export const LIGHT_PALETTE = {
   },
 };
 
-export const DARK_PALETTE: typeof LIGHT_PALETTE = {
+export type Palette = typeof LIGHT_PALETTE;
+
+export const DARK_PALETTE: Palette = {
   neutrals: {
     canvas: '#0a0a0a',
     surface: darkTokens.neutralBackground2.rest,

@@ -49,9 +49,10 @@ function deriveLightHeaderColors({ heroStart, brandText }: BrandColors): HeaderC
 }
 
 export function createTheme(isDark: boolean, managedBrandColor?: string): Theme {
-  const { neutrals, statuses, tints } = isDark ? DARK_PALETTE : LIGHT_PALETTE;
+  const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
+  const { neutrals, statuses, tints } = palette;
   const brandColors = deriveBrandColors({
-    ...neutrals,
+    palette,
     isDark,
     brandColor: managedBrandColor ?? DEFAULT_BRAND_COLOR,
     accentColor: managedBrandColor ?? (isDark ? DEFAULT_DARK_ACCENT_COLOR : DEFAULT_BRAND_COLOR),
