@@ -23,6 +23,17 @@ async function openIncidentPreset(): Promise<void> {
   await pressButton(/^Activate preset Incident/);
 }
 
+async function renewExchangeRole(): Promise<void> {
+  await pressButton(/^Renew Exchange/);
+  await enterText('Justification', 'Mail flow incident');
+  await pressButton('Renew');
+}
+
+async function openIncidentPresetEditor(): Promise<void> {
+  await pressButton('Edit presets');
+  await pressButton('Edit Incident response');
+}
+
 export const SCENARIOS: Scenarios = {
   'activate-one': { act: () => openActivateSheet('Exchange Administrator') },
   'activate-ticket-and-mfa': {
@@ -90,23 +101,48 @@ export const SCENARIOS: Scenarios = {
       await pressButton('Activate 3 roles');
     },
   },
+  'result-renewing': {
+    tenants: [{ ...ELEVATED_TENANT, settings: { reactivationDelayMs: 90_000 } }],
+    async act() {
+      await renewExchangeRole();
+      await waitForText('Pending');
+    },
+  },
+  'result-renewal-refused': {
+    tenants: [ELEVATED_TENANT],
+    arrange: ({ cloud }) =>
+      cloud.callControl('addFault', { bodyIncludes: 'selfDeactivate', response: FORBIDDEN }),
+    async act() {
+      await renewExchangeRole();
+      await waitForText(/^Not renewed/);
+    },
+  },
   'result-renewal-failed': {
     tenants: [ELEVATED_TENANT],
     arrange: (simulation) => failNextActivation(simulation, FORBIDDEN),
     async act() {
-      await pressButton(/^Renew Exchange/);
-      await enterText('Justification', 'Mail flow incident');
-      await pressButton('Renew');
+      await renewExchangeRole();
       await waitForText(/is no longer active/);
     },
   },
 
   presets: { arrange: addShortcuts, act: () => pressButton('Edit presets') },
-  'presets-edit': {
+  'presets-edit': { arrange: addShortcuts, act: openIncidentPresetEditor },
+  'presets-unsaved-changes': {
+    arrange: addShortcuts,
+    async act() {
+      await openIncidentPresetEditor();
+      await enterText('Name', 'Major incident');
+      await pressButton('Close');
+      await pressButton('Edit Incident response');
+    },
+  },
+  'presets-errors': {
     arrange: addShortcuts,
     async act() {
       await pressButton('Edit presets');
-      await pressButton('Edit Incident response');
+      await pressButton('New preset');
+      await pressButton('Save preset');
     },
   },
   'presets-empty': {

@@ -76,7 +76,8 @@ export function ActivateSheet({ navigation }: ScreenProps<'Activate'>): ReactEle
   const { roles, presetName } = intent;
   const soleTarget = roles.length === 1 && presetName === undefined ? plan.targets[0] : undefined;
   const roleCountText = formatCount(roles.length, 'role');
-  const verb = intent.isRenewal ? 'Renew' : 'Activate';
+  const verb = plan.isRenewal ? 'Renew' : 'Activate';
+  const hasTargets = plan.targets.length > 0;
 
   return (
     <Sheet
@@ -97,10 +98,12 @@ export function ActivateSheet({ navigation }: ScreenProps<'Activate'>): ReactEle
       action={soleTarget && <FavouriteButton role={soleTarget.role} />}
       buttons={
         <Button
-          label={plan.targets.length > 1 ? `${verb} ${plan.targets.length} roles` : verb}
+          label={
+            hasTargets && !soleTarget ? `${verb} ${formatCount(plan.targets.length, 'role')}` : verb
+          }
           icon={unlockMethod.icon}
           isBusy={isVerifying}
-          isDisabled={isOffline || plan.targets.length === 0}
+          isDisabled={isOffline || !hasTargets}
           onPress={submitActivation}
         />
       }
@@ -108,9 +111,9 @@ export function ActivateSheet({ navigation }: ScreenProps<'Activate'>): ReactEle
     >
       {isOffline && <Notice tone="warning" icon="cloudOff" {...OFFLINE_TEXT} />}
       {!soleTarget && <PlannedRoleList plan={plan} durationMinutes={values.durationMinutes} />}
-      <ActivationNotices plan={plan} />
-      {plan.targets.length > 0 && <ActivationFields form={form} />}
-      {presetName === undefined && !intent.isRenewal && (
+      <ActivationNotices plan={plan} listsRoles={!soleTarget} />
+      {hasTargets && <ActivationFields form={form} />}
+      {hasTargets && presetName === undefined && !intent.isRenewal && (
         <Button
           label="Save as preset"
           icon="flash"

@@ -1,44 +1,55 @@
 import type { ReactElement } from 'react';
+import type { RolePolicy } from '../../directory/roles';
 import { useAccountServices } from '../../session/serviceHooks';
 import { Notice } from '../../ui';
 import { describeEligibilityEnd, requiresSignIn } from '../roleDisplay/describeRole';
 import type { ActivationPlan } from './planActivation';
 
-/** Says beforehand what the request will involve. */
-export function ActivationNotices({
-  plan: { targets, isLimitKnown },
-}: {
+interface ActivationNoticesProps {
   plan: ActivationPlan;
-}): ReactElement {
-  const nowMs = useAccountServices().serverClock.getTimeMs();
-  const policies = targets.map(({ policy }) => policy);
-  const signInRequirement = policies.some((policy) => policy?.requiresMfa)
-    ? 'MFA'
-    : 'extra verification';
-  const policyText = [
-    policies.some((policy) => policy?.requiresApproval) &&
-      'Needs approval. Access starts once an approver agrees.',
-    policies.some(requiresSignIn) && `Needs ${signInRequirement}. You may be asked to sign in.`,
-    !isLimitKnown &&
-      'The policy couldn’t be read. Microsoft may ask for a ticket or a shorter duration.',
-  ]
-    .filter(Boolean)
-    .join('\n');
-  const eligibilityEnd = targets
-    .map((target) => describeEligibilityEnd(target, nowMs))
-    .find(Boolean);
+  /** True when a list above already gives each role's requirements. */
+  listsRoles: boolean;
+}
 
+const UNKNOWN_POLICY_TEXT =
+  'The policy couldn’t be read. Microsoft may ask for a ticket or a shorter duration.';
+
+function describePolicy(policy: RolePolicy | undefined): string[] {
+  const signInRequirement = policy?.requiresMfa ? 'MFA' : 'extra verification';
+  return [
+    ...(policy?.requiresApproval ? ['Needs approval. Access starts once an approver agrees.'] : []),
+    ...(requiresSignIn(policy) ? [`Needs ${signInRequirement}. You may be asked to sign in.`] : []),
+  ];
+}
+
+/** Says beforehand what the request will involve. */
+export function ActivationNotices({ plan, listsRoles }: ActivationNoticesProps): ReactElement {
+  const nowMs = useAccountServices().serverClock.getTimeMs();
+  const [target] = plan.targets;
+
+  if (!target) {
+    return <Notice tone="neutral" message="There’s nothing to activate here right now." />;
+  }
+  if (plan.isRenewal) {
+    const firstStep = requiresSignIn(target.policy) ? 'You sign in first. Then it’s' : 'It’s';
+    return (
+      <Notice
+        tone="warning"
+        title="Your access pauses while the role renews"
+        message={`${firstStep} deactivated and activated again. That can take two minutes, so keep the app open.`}
+      />
+    );
+  }
+
+  const policyLines = [
+    ...(listsRoles ? [] : describePolicy(target.policy)),
+    ...(plan.isLimitKnown ? [] : [UNKNOWN_POLICY_TEXT]),
+  ];
+  const eligibilityEnd = listsRoles ? undefined : describeEligibilityEnd(target, nowMs);
   return (
     <>
-      {targets.some(({ action }) => action === 'renew') && (
-        <Notice
-          tone="warning"
-          title="Your access pauses while the role renews"
-          message="It’s deactivated, then activated again. That can take two minutes, so keep the app open."
-        />
-      )}
-      {policyText !== '' && <Notice tone="brand" message={policyText} />}
-      {targets.length === 1 && eligibilityEnd !== undefined && (
+      {policyLines.length > 0 && <Notice tone="brand" message={policyLines.join('\n')} />}
+      {eligibilityEnd !== undefined && (
         <Notice tone="warning" icon="calendarClock" message={`${eligibilityEnd}.`} />
       )}
     </>

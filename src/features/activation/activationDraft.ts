@@ -1,4 +1,4 @@
-import omit from 'lodash/omit';
+import isEqual from 'lodash/isEqual';
 import { createStore } from 'zustand/vanilla';
 import type { ActivationDetails, Role } from '../../directory/roles';
 import { memoizeByOwner } from '../../lib/memoizeByOwner';
@@ -16,18 +16,24 @@ export interface ActivationIntent {
   refusedDurationMinutes?: number;
 }
 
-interface ActivationDrafts {
+/** What the user has changed in one form. It survives closing the sheet and the lock. */
+interface ActivationDraft {
   intent: ActivationIntent;
-  /** What the user has changed. It survives closing the sheet, a failure and the lock. */
-  editsByDraftKey: Readonly<Record<string, Partial<ActivationDetails>>>;
+  edits: Partial<ActivationDetails>;
+}
+
+interface ActivationDrafts {
+  /** That of the open sheet. */
+  intent: ActivationIntent;
+  drafts: readonly ActivationDraft[];
 }
 
 export const getActivationDraftStore = memoizeByOwner(() =>
-  createStore<ActivationDrafts>(() => ({ intent: { roles: [] }, editsByDraftKey: {} })),
+  createStore<ActivationDrafts>(() => ({ intent: { roles: [] }, drafts: [] })),
 );
 
-export function getDraftKey({ roles, presetName }: ActivationIntent): string {
-  return JSON.stringify([presetName, ...roles.map(({ key }) => key)]);
+export function findDraft({ intent, drafts }: ActivationDrafts): ActivationDraft | undefined {
+  return drafts.find((draft) => isEqual(draft.intent, intent));
 }
 
 export function editDraft(
@@ -35,18 +41,18 @@ export function editDraft(
   intent: ActivationIntent,
   changes: Partial<ActivationDetails>,
 ): void {
-  const draftKey = getDraftKey(intent);
-  getActivationDraftStore(account).setState(({ editsByDraftKey }) => ({
-    editsByDraftKey: {
-      ...editsByDraftKey,
-      [draftKey]: { ...editsByDraftKey[draftKey], ...changes },
-    },
-  }));
+  getActivationDraftStore(account).setState(({ drafts }) => {
+    const draft = findDraft({ intent, drafts });
+    const otherDrafts = drafts.filter((other) => other !== draft);
+    return { drafts: [...otherDrafts, { intent, edits: { ...draft?.edits, ...changes } }] };
+  });
 }
 
-export function discardDraft(account: AccountServices, intent: ActivationIntent): void {
-  getActivationDraftStore(account).setState(({ editsByDraftKey }) => ({
-    editsByDraftKey: omit(editsByDraftKey, [getDraftKey(intent)]),
+/** Discards every draft that includes one of roles, so that no later form inherits its ticket. */
+export function discardDrafts(account: AccountServices, roles: readonly Role[]): void {
+  const roleKeys = roles.map(({ key }) => key);
+  getActivationDraftStore(account).setState(({ drafts }) => ({
+    drafts: drafts.filter(({ intent }) => !intent.roles.some(({ key }) => roleKeys.includes(key))),
   }));
 }
 
@@ -56,7 +62,7 @@ export function useOpenActivation(): (intent: ActivationIntent) => void {
 
   return (intent) => {
     if (intent.isRenewal) {
-      // A policy that has become stricter must be known before the role is given up.
+      // A policy that has become stricter then shows in the form, instead of refusing it.
       void account.refresher.refreshAll();
     }
     getActivationDraftStore(account).setState({ intent });

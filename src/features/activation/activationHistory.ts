@@ -1,4 +1,5 @@
 import uniq from 'lodash/uniq';
+import { DEMO_JUSTIFICATIONS } from '../../demo/demoRoles';
 import type { ActivationDetails, Role } from '../../directory/roles';
 import { memoizeByOwner } from '../../lib/memoizeByOwner';
 import type { AccountServices } from '../../session/accountServices';
@@ -14,10 +15,10 @@ export interface ActivationHistory {
 
 const MAX_JUSTIFICATION_COUNT = 5;
 
-export const getActivationHistoryStore = memoizeByOwner(({ storage }: AccountServices) =>
+export const getActivationHistoryStore = memoizeByOwner(({ storage, isDemo }: AccountServices) =>
   createPersistedStore<ActivationHistory>(storage, 'activationHistory', {
     durationsByRoleKey: {},
-    justifications: [],
+    justifications: isDemo ? DEMO_JUSTIFICATIONS : [],
   }),
 );
 

@@ -20,6 +20,8 @@ export interface ActivationPlan {
   /** The longest maximum among the targets, and the strictest ticket rule. */
   limits: ActivationLimits;
   isLimitKnown: boolean;
+  /** False for a renewal whose role has already ended. */
+  isRenewal: boolean;
 }
 
 function planRole(
@@ -33,7 +35,9 @@ function planRole(
   if (eligibleCard) {
     return { ...eligibleCard, action: 'activate' };
   }
-  const activatedCard = cards.activated.find(isSameRole);
+  const activatedCard = cards.activated.find(
+    (card) => isSameRole(card) && card.state !== 'expired',
+  );
   if (activatedCard && isRenewal) {
     return activatedCard.isRenewable ? { ...activatedCard, action: 'renew' } : 'notRenewable';
   }
@@ -61,6 +65,7 @@ export function planActivation(intent: ActivationIntent, cards: RoleCards): Acti
       requiresTicket: roleLimits.some((limits) => limits.requiresTicket),
     },
     isLimitKnown: targets.every(({ policy }) => policy?.maxDurationMinutes !== undefined),
+    isRenewal: targets.some(({ action }) => action === 'renew'),
   };
 }
 

@@ -12,8 +12,8 @@ import { useAccountServices, useRoleCards } from '../../session/serviceHooks';
 import { formatDuration } from '../../ui/format';
 import {
   editDraft,
+  findDraft,
   getActivationDraftStore,
-  getDraftKey,
   type ActivationIntent,
 } from './activationDraft';
 import { getActivationHistoryStore, type ActivationHistory } from './activationHistory';
@@ -48,13 +48,13 @@ export function useActivationForm(): ActivationForm {
   const account = useAccountServices();
   const formStore = useFormStore();
   const { showsErrors } = useStore(formStore);
-  const { intent, editsByDraftKey } = useStore(getActivationDraftStore(account));
+  const { intent, drafts } = useStore(getActivationDraftStore(account));
   const history = useStore(getActivationHistoryStore(account));
   const plan = planActivation(intent, useRoleCards());
 
   const values = defaults(
     {},
-    editsByDraftKey[getDraftKey(intent)],
+    findDraft({ intent, drafts })?.edits,
     intent.initialValues,
     getRememberedValues(intent, history),
   );

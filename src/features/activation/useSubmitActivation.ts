@@ -2,13 +2,14 @@ import { useStore } from 'zustand';
 import type { ActivationDetails } from '../../directory/roles';
 import { defineRouteStore } from '../../navigation/routeStore';
 import { useAppNavigation } from '../../navigation/stack';
+import { listElevatedCards } from '../../roleRequests/cards/roleCards';
 import type { CommandOutcome, RoleCommand } from '../../roleRequests/writing/roleCommand';
 import { useAccountServices, useServices } from '../../session/serviceHooks';
 import { useLockService } from '../lock/lockHooks';
 import { useStepUpFailureToast } from '../lock/useStepUpFailureToast';
 import { useReminderService } from '../reminders/reminderService';
 import { getRolesViewStore, showActiveSegment } from '../roles/rolesViewStore';
-import { discardDraft } from './activationDraft';
+import { discardDrafts, editDraft } from './activationDraft';
 import { recordActivation } from './activationHistory';
 import { capDuration, type ActivationTarget } from './planActivation';
 import type { ActivationForm } from './useActivationForm';
@@ -20,6 +21,7 @@ export function useSubmitActivation(form: ActivationForm): {
   submitActivation: () => void;
 } {
   const { intent, plan } = form;
+  const roles = plan.targets.map(({ role }) => role);
   const navigation = useAppNavigation();
   const { haptics } = useServices().platform;
   const account = useAccountServices();
@@ -46,6 +48,19 @@ export function useSubmitActivation(form: ActivationForm): {
         };
   }
 
+  function handleVerification(details: ActivationDetails): void {
+    // Another role's failed renewal stays on screen until the user has dealt with it.
+    activationResults.removeResults(({ isRenewal }) => !isRenewal);
+    for (const role of roles) {
+      const progress = { state: 'sending' } as const;
+      activationResults.addResult({ role, details, isRenewal: plan.isRenewal, progress });
+    }
+    recordActivation(account, roles, details);
+    discardDrafts(account, roles);
+    showActiveSegment(account);
+    navigation.popTo('Roles');
+  }
+
   function handleOutcomes(outcomes: readonly CommandOutcome[], details: ActivationDetails): void {
     for (const { command, progress, wasStored } of outcomes) {
       // A stored request reports its own result.
@@ -58,37 +73,40 @@ export function useSubmitActivation(form: ActivationForm): {
         });
       }
     }
-    if (outcomes.every(({ progress }) => !('failure' in progress))) {
-      discardDraft(account, intent);
-    }
     if (outcomes.some(({ progress }) => progress.state !== 'failed')) {
       void reminderService.requestPermission();
-    } else if (!intent.isRenewal) {
+      return;
+    }
+    // A submitted ticket number returns only through the result's own retry button.
+    editDraft(account, intent, { ...form.values, ticketNumber: undefined });
+    const isUnderActive = listElevatedCards(account.cardStore.getState()).some(({ role }) =>
+      roles.some(({ key }) => key === role.key),
+    );
+    if (!isUnderActive && !intent.isRenewal) {
       getRolesViewStore(account).setState({ segment: 'eligible' });
     }
   }
 
   async function sendActivation(details: ActivationDetails): Promise<void> {
     submissionStore.setState({ isVerifying: true });
-    if (intent.isRenewal) {
+    if (plan.isRenewal) {
+      // The warning that a renewal has failed is a notification.
       await reminderService.requestPermission();
     }
-    const roles = plan.targets.map(({ role }) => role);
     const result = await writePath.submitCommands({
       commands: plan.targets.map((target) => ({ writer, command: buildCommand(target, details) })),
-      onVerified() {
-        activationResults.clearResults();
-        recordActivation(account, roles, details);
-        showActiveSegment(account);
-        navigation.popTo('Roles');
-      },
+      onVerified: () => handleVerification(details),
     });
     submissionStore.setState({ isVerifying: false });
     if (result.status === 'notVerified') {
       showStepUpFailure(result.stepUpResult);
-    } else {
-      handleOutcomes(result.outcomes, details);
+      return;
     }
+    // A submission that was refused as a whole has had no prompt, so the sheet is still open.
+    if (navigation.isFocused()) {
+      navigation.popTo('Roles');
+    }
+    handleOutcomes(result.outcomes, details);
   }
 
   return {

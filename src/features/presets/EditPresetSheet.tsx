@@ -1,37 +1,52 @@
+import max from 'lodash/max';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { getPolicyKey } from '../../directory/roles';
 import type { ScreenProps } from '../../navigation/stack';
-import { getActivationLimits } from '../../roleRequests/writing/activationRules';
+import {
+  FALLBACK_MAX_DURATION_MINUTES,
+  getActivationLimits,
+} from '../../roleRequests/writing/activationRules';
 import { useAccountServices } from '../../session/serviceHooks';
-import { Button, IconButton, Sheet, TextField, useToaster } from '../../ui';
+import {
+  Button,
+  FieldError,
+  IconButton,
+  Notice,
+  Sheet,
+  TextField,
+  TextLink,
+  useToaster,
+} from '../../ui';
 import { DurationField } from '../activation/fields/DurationField';
 import { JustificationField } from '../activation/fields/JustificationField';
-import { getPresetDraftStore } from './presetDraft';
+import { usePresetDraft } from './presetDraft';
 import { PresetRolePicker } from './PresetRolePicker';
 import { deletePreset, getPresetStore, savePreset, validatePreset } from './presets';
 
 export function EditPresetSheet({ navigation }: ScreenProps<'EditPreset'>): ReactElement {
   const account = useAccountServices();
   const { showToast } = useToaster();
-  const draftStore = getPresetDraftStore(account);
-  const draft = useStore(draftStore);
+  const { draft, isRestored, editDraft, discardEdits } = usePresetDraft();
   const { presets } = useStore(getPresetStore(account));
   const { policies } = useStore(account.metadataStore);
   const [showsErrors, setShowsErrors] = useState(false);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   const isSaved = presets.some(({ id }) => id === draft.id);
-  const validation = validatePreset(draft, presets);
-  const errors = showsErrors ? validation.errors : {};
   const maxDurationsMinutes = draft.roles.map(
     ({ target }) => getActivationLimits(policies[getPolicyKey(target)]).maxDurationMinutes,
   );
+  const maxDurationMinutes = max(maxDurationsMinutes) ?? FALLBACK_MAX_DURATION_MINUTES;
+  const durationMinutes = Math.min(draft.durationMinutes, maxDurationMinutes);
+  const validation = validatePreset({ ...draft, durationMinutes }, presets);
+  const errors = showsErrors ? validation.errors : {};
 
   function saveDraft(): void {
     setShowsErrors(true);
     if (validation.preset) {
       savePreset(account, validation.preset);
+      discardEdits();
       showToast({
         tone: 'success',
         icon: 'flashFilled',
@@ -44,6 +59,7 @@ export function EditPresetSheet({ navigation }: ScreenProps<'EditPreset'>): Reac
 
   function confirmDeletion(): void {
     deletePreset(account, draft.id);
+    discardEdits();
     navigation.goBack();
   }
 
@@ -73,35 +89,40 @@ export function EditPresetSheet({ navigation }: ScreenProps<'EditPreset'>): Reac
             />
           </>
         ) : (
-          <Button label="Save preset" onPress={saveDraft} />
+          <>
+            {/* The role picker can be scrolled out of view. */}
+            <FieldError error={errors.roles} />
+            <Button label="Save preset" onPress={saveDraft} />
+          </>
         )
       }
       onClose={navigation.goBack}
     >
+      {isRestored && (
+        <Notice tone="brand" icon="history" message="These changes haven’t been saved yet.">
+          <TextLink label="Discard changes" onPress={discardEdits} />
+        </Notice>
+      )}
       <TextField
         label="Name"
         placeholder="Incident response"
         returnKeyType="done"
         value={draft.name}
         error={errors.name}
-        onChangeText={(name) => draftStore.setState({ name })}
+        onChangeText={(name) => editDraft({ name })}
       />
       <DurationField
-        durationMinutes={draft.durationMinutes}
-        maxDurationMinutes={Math.max(draft.durationMinutes, ...maxDurationsMinutes)}
-        onChange={(durationMinutes) => draftStore.setState({ durationMinutes })}
+        durationMinutes={durationMinutes}
+        maxDurationMinutes={maxDurationMinutes}
+        onChange={(durationMinutes) => editDraft({ durationMinutes })}
       />
       <JustificationField
         label="Justification (optional)"
         value={draft.justification}
         error={errors.justification}
-        onChange={(justification) => draftStore.setState({ justification })}
+        onChange={(justification) => editDraft({ justification })}
       />
-      <PresetRolePicker
-        selectedRoles={draft.roles}
-        error={errors.roles}
-        onChange={(roles) => draftStore.setState({ roles })}
-      />
+      <PresetRolePicker selectedRoles={draft.roles} onChange={(roles) => editDraft({ roles })} />
     </Sheet>
   );
 }

@@ -4,41 +4,44 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Role } from '../../directory/roles';
+import { defineRouteStore } from '../../navigation/routeStore';
 import { buildRoleCard } from '../../roleRequests/cards/deriveRoleCards';
 import { useAccountServices } from '../../session/serviceHooks';
-import { Checkmark, FieldError, FieldLabel, SearchField, SPACING, Text, Touchable } from '../../ui';
+import { Checkmark, FieldLabel, SearchField, SPACING, Text, Touchable } from '../../ui';
 import { describeRole, describeScope } from '../roleDisplay/describeRole';
 import { RoleHeading } from '../roleDisplay/RoleHeading';
 import { searchRoles } from '../roles/eligible/searchRoles';
 
 interface PresetRolePickerProps {
   selectedRoles: readonly Role[];
-  error?: string;
   onChange: (roles: readonly Role[]) => void;
 }
 
 /** The picker is part of a scrolling form, so it is kept short instead of being virtualized. */
 const MAX_UNSELECTED_ROW_COUNT = 20;
 
-export function PresetRolePicker({
-  selectedRoles,
-  error,
-  onChange,
-}: PresetRolePickerProps): ReactElement {
+const useSearchStore = defineRouteStore({ searchText: '' });
+
+export function PresetRolePicker({ selectedRoles, onChange }: PresetRolePickerProps): ReactElement {
   const { catalog, metadataStore } = useAccountServices();
   const listsByKind = useStore(catalog.listStore);
   const metadata = useStore(metadataStore);
-  const [searchText, setSearchText] = useState('');
+  const searchStore = useSearchStore();
+  const { searchText } = useStore(searchStore);
   // The roles selected at the start come first, and rows keep their position when toggled.
   const [initialRoles] = useState(selectedRoles);
+  const eligibleRoles = useMemo(
+    () =>
+      Object.values(listsByKind).flatMap((lists) => lists.eligibleRoles.map(({ role }) => role)),
+    [listsByKind],
+  );
   const cards = useMemo(() => {
-    const eligibleRoles = Object.values(listsByKind).flatMap((lists) =>
-      lists.eligibleRoles.map(({ role }) => role),
-    );
-    return unionBy(initialRoles, eligibleRoles, 'key').map((role) => buildRoleCard(role, metadata));
-  }, [initialRoles, listsByKind, metadata]);
+    const roles = unionBy(initialRoles, eligibleRoles, selectedRoles, 'key');
+    return roles.map((role) => buildRoleCard(role, metadata));
+  }, [eligibleRoles, initialRoles, metadata, selectedRoles]);
 
   const isSelected = (role: Role): boolean => selectedRoles.some(({ key }) => key === role.key);
+  const isEligible = (role: Role): boolean => eligibleRoles.some(({ key }) => key === role.key);
   const matchingCards = searchRoles(cards, searchText);
   const visibleCards = matchingCards.filter(
     ({ role }, index) => index < initialRoles.length + MAX_UNSELECTED_ROW_COUNT || isSelected(role),
@@ -48,8 +51,11 @@ export function PresetRolePicker({
   return (
     <View style={styles.picker}>
       <FieldLabel label="Roles" hint={`${selectedRoles.length} selected`} />
-      <FieldError error={error} />
-      <SearchField label="Find a role" value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        label="Find a role"
+        value={searchText}
+        onChangeText={(text) => searchStore.setState({ searchText: text })}
+      />
       {visibleCards.map((card) => (
         <Touchable
           key={card.role.key}
@@ -62,6 +68,8 @@ export function PresetRolePicker({
           <RoleHeading
             role={card.role}
             caption={describeScope(card)}
+            note={isEligible(card.role) ? undefined : 'No longer eligible'}
+            noteColor="warning"
             trailing={<Checkmark isChecked={isSelected(card.role)} />}
           />
         </Touchable>

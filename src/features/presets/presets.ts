@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { DEMO_PRESETS } from '../../demo/demoRoles';
 import type { Role } from '../../directory/roles';
 import { memoizeByOwner } from '../../lib/memoizeByOwner';
 import { collectFieldErrors } from '../../lib/collectFieldErrors';
@@ -33,8 +34,10 @@ const PRESET_SCHEMA = Joi.object<Preset>({
     'array.min': 'Select at least one role.',
   });
 
-export const getPresetStore = memoizeByOwner(({ storage }: AccountServices) =>
-  createPersistedStore<{ presets: readonly Preset[] }>(storage, 'presets', { presets: [] }),
+export const getPresetStore = memoizeByOwner(({ storage, isDemo }: AccountServices) =>
+  createPersistedStore<{ presets: readonly Preset[] }>(storage, 'presets', {
+    presets: isDemo ? DEMO_PRESETS : [],
+  }),
 );
 
 export function validatePreset(

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useStore } from 'zustand';
+import { useAccountServices } from '../../session/serviceHooks';
 import { ListRow, ListSection, SwitchRow } from '../../ui';
-import { useReminderService } from './reminderService';
+import { getReminderSettingStore, useReminderService } from './reminderService';
 
 export function ReminderSettings(): ReactElement {
-  const { permissionStore, settingStore } = useReminderService();
+  const account = useAccountServices();
+  const { permissionStore, requestPermission, setExpiryReminders } = useReminderService();
   const { permission } = useStore(permissionStore);
-  const settings = useStore(settingStore);
+  const settings = useStore(getReminderSettingStore(account));
 
   return (
     <ListSection
@@ -17,8 +19,16 @@ export function ReminderSettings(): ReactElement {
       <SwitchRow
         title="Remind me before a role ends"
         isOn={settings.remindsBeforeExpiry}
-        onChange={(remindsBeforeExpiry) => settingStore.setState({ remindsBeforeExpiry })}
+        onChange={(isOn) => setExpiryReminders(account, isOn)}
       />
+      {permission === 'notRequested' && (
+        <ListRow
+          title="Allow notifications"
+          titleColor="brandText"
+          subtitle="Otherwise we’ll ask at your first activation"
+          onPress={() => void requestPermission()}
+        />
+      )}
       {permission === 'denied' && (
         <ListRow
           title="Open the Settings app"

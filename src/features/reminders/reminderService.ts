@@ -1,5 +1,5 @@
 import noop from 'lodash/noop';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 import { createRequiredContext } from '../../lib/createRequiredContext';
 import { memoizeByOwner } from '../../lib/memoizeByOwner';
 import type { ReadonlyStore } from '../../lib/store';
@@ -16,12 +16,12 @@ import { planReminders } from './planReminders';
 
 /** Derives the scheduled notifications from every account's state, whenever that changes. */
 export interface ReminderService {
-  settingStore: StoreApi<{ remindsBeforeExpiry: boolean }>;
   permissionStore: ReadonlyStore<{ permission?: NotificationPermission }>;
   /** Prompts the first time only. */
   requestPermission(): Promise<NotificationPermission>;
   /** Resolves once the notifications match the current state. */
   syncNotifications(): Promise<void>;
+  setExpiryReminders(account: AccountServices, remindsBeforeExpiry: boolean): void;
   addDeactivationReminder(account: AccountServices, roleKey: string, serverTimeMs: number): void;
   /** organisationId is the one whose reminder was tapped. It may have been removed since. */
   subscribeToTaps(listener: (organisationId: string | undefined) => void): Unsubscribe;
@@ -32,6 +32,10 @@ export const [ReminderContext, useReminderService] =
 
 const ID_SEPARATOR = '/';
 
+export const getReminderSettingStore = memoizeByOwner(({ storage }: AccountServices) =>
+  createPersistedStore(storage, 'reminderSettings', { remindsBeforeExpiry: true }),
+);
+
 const getDeactivationTimeStore = memoizeByOwner(({ storage }: AccountServices) =>
   createPersistedStore<Record<string, number>>(
     storage,
@@ -40,15 +44,8 @@ const getDeactivationTimeStore = memoizeByOwner(({ storage }: AccountServices) =
   ),
 );
 
-export function createReminderService({
-  platform,
-  sessionManager,
-  storage,
-}: CoreServices): ReminderService {
+export function createReminderService({ platform, sessionManager }: CoreServices): ReminderService {
   const { clock, lifecycle, notificationScheduler } = platform;
-  const settingStore = createPersistedStore(storage, 'reminderSettings', {
-    remindsBeforeExpiry: true,
-  });
   const permissionStore = createStore<{ permission?: NotificationPermission }>(() => ({}));
   const applyNotifications = createNotificationSync(platform);
   const enqueueSync = createTaskQueue();
@@ -63,7 +60,7 @@ export function createReminderService({
     }
     const skewMs = account.serverClock.getTimeMs() - clock.getWallTimeMs();
     return planReminders({
-      ...settingStore.getState(),
+      ...getReminderSettingStore(account).getState(),
       cards: account.cardStore.getState(),
       requests: account.requestStore.getState().requests,
       deactivationTimesByRoleKey: getDeactivationTimeStore(account).getState(),
@@ -102,15 +99,18 @@ export function createReminderService({
   const refreshPermission = (): void => void storePermission(notificationScheduler.getPermission());
 
   subscribeToAllCards(sessionManager.store, () => void syncNotifications());
-  settingStore.subscribe(() => void syncNotifications());
   subscribeToForeground(lifecycle, refreshPermission);
   refreshPermission();
 
   return {
-    settingStore,
     permissionStore,
     syncNotifications,
     requestPermission: () => storePermission(notificationScheduler.requestPermission()),
+
+    setExpiryReminders(account, remindsBeforeExpiry) {
+      getReminderSettingStore(account).setState({ remindsBeforeExpiry });
+      void syncNotifications();
+    },
 
     addDeactivationReminder(account, roleKey, serverTimeMs) {
       getDeactivationTimeStore(account).setState({ [roleKey]: serverTimeMs });

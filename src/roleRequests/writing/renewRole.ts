@@ -1,63 +1,104 @@
-import { getPolicyClaims } from '../../directory/policyClaims';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../lib/time';
-import { waitForDelay, type Clock } from '../../platform/clock';
+import { REQUEST_TIMEOUT_MS } from '../../platform/httpClient';
 import type { Platform } from '../../platform/platform';
+import type { RoleRefresher } from '../catalog/roleRefresher';
 import type { RequestFailure } from '../requestFailure';
 import type { RequestUpdate } from '../tracking/storedRequest';
 import { buildStoredRequest, type RequestSources } from './buildStoredRequest';
+import { prepareRenewal } from './prepareRenewal';
 import type { CommandOutcome, RenewalCommand, RequestCommand } from './roleCommand';
-import { buildFailure, sendCommand, signInForClaims, type SendContext } from './sendCommand';
+import { buildFailure, sendCommand, type SendContext } from './sendCommand';
 
 interface RenewalContext extends SendContext, RequestSources {
   platform: Pick<Platform, 'clock' | 'cryptoProvider' | 'lifecycle'>;
+  refresher: RoleRefresher;
 }
 
 type RenewalResult = Omit<CommandOutcome, 'command'>;
 
-export const RENEWAL_RETRY_MS = 2 * MS_PER_MINUTE;
+const RETRY_PERIOD_MS = 2 * MS_PER_MINUTE;
 const INITIAL_DELAY_MS = 2 * MS_PER_SECOND;
 const MAX_DELAY_MS = 10 * MS_PER_SECOND;
 
-/** After each of these the tenant has certainly not acted, and may accept the request later. */
+/** The deactivation, the retry period and the last activation attempt. */
+export const MAX_RENEWAL_DURATION_MS = REQUEST_TIMEOUT_MS + RETRY_PERIOD_MS + REQUEST_TIMEOUT_MS;
+
+const DUPLICATE_CODES: readonly RequestFailure['code'][] = ['alreadyActive', 'alreadyRequested'];
+
+/** A request that has failed with one of these had no effect, and may be accepted later. */
 const RETRYABLE_CODES: readonly RequestFailure['code'][] = [
-  'alreadyActive',
-  'alreadyRequested',
+  ...DUPLICATE_CODES,
   'offline',
+  'serviceUnavailable',
   'throttled',
+  'untrustedNetwork',
 ];
 
-/** Returns undefined when update is not worth a retry. */
-function getRetryDelayMs({ progress }: RequestUpdate, retryIndex: number): number | undefined {
-  if (progress.state !== 'failed' || !RETRYABLE_CODES.includes(progress.failure.code)) {
-    return undefined;
-  }
-  return progress.failure.code === 'throttled'
-    ? progress.failure.retryAfterSeconds * MS_PER_SECOND
-    : Math.min(INITIAL_DELAY_MS * 2 ** retryIndex, MAX_DELAY_MS);
+/** Returns undefined when no retry within remainingMs can succeed. */
+function getRetryDelayMs(
+  failure: RequestFailure,
+  retryIndex: number,
+  remainingMs: number,
+): number | undefined {
+  const minDelayMs = failure.code === 'throttled' ? failure.retryAfterSeconds * MS_PER_SECOND : 0;
+  const backoffMs = Math.min(INITIAL_DELAY_MS * 2 ** retryIndex, MAX_DELAY_MS, remainingMs);
+  return minDelayMs < remainingMs ? Math.max(backoffMs, minDelayMs) : undefined;
+}
+
+/** A suspended app's timers do not fire, so the background ends the wait while code still runs. */
+function waitForDelayOrBackground(
+  { clock, lifecycle }: RenewalContext['platform'],
+  delayMs: number,
+): Promise<void> {
+  return new Promise((resolve) => {
+    const cancelTimer = clock.startTimer(delayMs, endWait);
+    const unsubscribe = lifecycle.subscribe((appState) => {
+      if (appState === 'background') {
+        endWait();
+      }
+    });
+    function endWait(): void {
+      cancelTimer();
+      unsubscribe();
+      resolve();
+    }
+  });
 }
 
 /** PIM refuses the activation as a duplicate until the previous one has cleared. */
 async function activateWithBackoff(
   activation: RequestCommand,
-  context: SendContext & { clock: Clock; deadlineMs: number; isInterrupted: () => boolean },
+  context: RenewalContext,
+  isInterrupted: () => boolean,
 ): Promise<RequestUpdate> {
-  const { clock, deadlineMs, isInterrupted, serverClock } = context;
-  for (let retryIndex = 0; clock.getMonotonicTimeMs() < deadlineMs; retryIndex += 1) {
+  const { platform, serverClock } = context;
+  const deadlineMs = platform.clock.getMonotonicTimeMs() + RETRY_PERIOD_MS;
+  let retryIndex = 0;
+  // The role may be inactive already, so the first attempt is sent even after an interruption.
+  do {
     const update = await sendCommand(activation, context);
-    const delayMs = getRetryDelayMs(update, retryIndex);
-    if (delayMs === undefined) {
+    const { progress } = update;
+    if (progress.state === 'succeeded') {
       // Only a new instance in the lists confirms a renewal.
-      return update.progress.state === 'succeeded'
-        ? { ...update, progress: { state: 'open', status: 'provisioning' } }
+      return { ...update, progress: { state: 'open', status: 'provisioning' } };
+    }
+    if (progress.state !== 'failed' || !RETRYABLE_CODES.includes(progress.failure.code)) {
+      return update;
+    }
+    const remainingMs = deadlineMs - platform.clock.getMonotonicTimeMs();
+    const delayMs = getRetryDelayMs(progress.failure, retryIndex, remainingMs);
+    if (delayMs === undefined) {
+      // The cards would take a refused duplicate as evidence that the role is active.
+      return DUPLICATE_CODES.includes(progress.failure.code)
+        ? { progress: buildFailure({ code: 'renewalTimedOut' }, serverClock) }
         : update;
     }
-    await waitForDelay(clock, Math.min(delayMs, deadlineMs - clock.getMonotonicTimeMs()));
-    if (isInterrupted()) {
-      break;
+    if (!isInterrupted()) {
+      await waitForDelayOrBackground(platform, delayMs);
     }
-  }
-  const code = isInterrupted() ? 'interrupted' : 'renewalTimedOut';
-  return { progress: buildFailure({ code }, serverClock) };
+    retryIndex += 1;
+  } while (!isInterrupted());
+  return { progress: buildFailure({ code: 'interrupted' }, serverClock) };
 }
 
 async function replaceActivation(
@@ -66,7 +107,6 @@ async function replaceActivation(
   isInterrupted: () => boolean,
 ): Promise<RenewalResult> {
   const { platform, serverClock, tracker } = context;
-  const { clock } = platform;
   const deactivation = { action: 'deactivate', role } as const;
   const activation = { action: 'activate', role, details } as const;
   const deactivationRequest = buildStoredRequest(deactivation, context, 'renewal');
@@ -76,20 +116,28 @@ async function replaceActivation(
   }
   tracker.trackRequest(deactivationRequest);
   tracker.trackRequest(activationRequest);
+  const stepUpExpiryMs = platform.clock.getMonotonicTimeMs() + RETRY_PERIOD_MS;
   await scheduleWarning();
 
-  const deadlineMs = clock.getMonotonicTimeMs() + RENEWAL_RETRY_MS;
-  const deactivationUpdate: RequestUpdate = isInterrupted()
-    ? { progress: buildFailure({ code: 'interrupted' }, serverClock) }
+  const buildInterruption = (): RequestUpdate => ({
+    progress: buildFailure({ code: 'interrupted' }, serverClock),
+  });
+
+  async function sendActivation({ progress }: RequestUpdate): Promise<RequestUpdate> {
+    if (progress.state === 'failed' && progress.failure.code !== 'notActive') {
+      return { progress };
+    }
+    // After a long suspension, the biometric check no longer counts as fresh.
+    return platform.clock.getMonotonicTimeMs() > stepUpExpiryMs
+      ? buildInterruption()
+      : activateWithBackoff(activation, context, isInterrupted);
+  }
+
+  const deactivationUpdate = isInterrupted()
+    ? buildInterruption()
     : await sendCommand(deactivation, context);
   tracker.updateRequest(deactivationRequest.localId, deactivationUpdate);
-
-  // If the role may be gone, the first activation is sent even after an interruption.
-  const { progress } = deactivationUpdate;
-  const isStillActive = progress.state === 'failed' && progress.failure.code !== 'notActive';
-  const activationUpdate = isStillActive
-    ? { progress }
-    : await activateWithBackoff(activation, { ...context, clock, deadlineMs, isInterrupted });
+  const activationUpdate = await sendActivation(deactivationUpdate);
   tracker.updateRequest(activationRequest.localId, activationUpdate);
   return { progress: activationUpdate.progress, wasStored: true };
 }
@@ -99,27 +147,20 @@ export async function renewRole(
   command: RenewalCommand,
   context: RenewalContext,
 ): Promise<RenewalResult> {
-  const { cardStore, platform } = context;
-  const { policy } =
-    cardStore.getState().activated.find(({ role }) => role.key === command.role.key) ?? {};
-  // Any sign-in comes first, while a failure still costs no access.
-  const claims = policy && getPolicyClaims(policy);
-  const signInFailure = claims === undefined ? undefined : await signInForClaims(claims, context);
-  if (signInFailure) {
-    return { progress: signInFailure.progress, wasStored: false };
+  const { platform, refresher } = context;
+  const refusal = await prepareRenewal(command, context);
+  if (refusal) {
+    void refresher.refreshAll();
+    return { progress: refusal.progress, wasStored: false };
   }
 
+  // Observed only from here, because a sign-in can switch to an authenticator app and back.
   let wasInBackground = platform.lifecycle.getState() === 'background';
   const unsubscribe = platform.lifecycle.subscribe((appState) => {
     wasInBackground ||= appState === 'background';
   });
-  try {
-    return await replaceActivation(
-      command,
-      context,
-      () => wasInBackground || command.isAppLocked(),
-    );
-  } finally {
-    unsubscribe();
-  }
+  const isInterrupted = (): boolean => wasInBackground || command.isAppLocked();
+  const result = await replaceActivation(command, context, isInterrupted).finally(unsubscribe);
+  void refresher.refreshLists();
+  return result;
 }

@@ -103,5 +103,5 @@ const useStyles = createThemedStyles(({ tints }) => ({
   },
   value: { flex: 1 },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.s },
-  shortcut: { flexGrow: 1 },
+  shortcut: { flexGrow: 1, minWidth: 52 },
 }));

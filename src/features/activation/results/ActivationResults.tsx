@@ -1,105 +1,51 @@
-import maxBy from 'lodash/maxBy';
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import partition from 'lodash/partition';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { buildRoleCard } from '../../../roleRequests/cards/deriveRoleCards';
-import type { ActivationResult } from '../../../roleRequests/writing/activationResults';
 import { useAccountServices, useRoleCards } from '../../../session/serviceHooks';
-import { Button, Card, IconButton, SPACING, Text, useAnnouncement, useToaster } from '../../../ui';
-import { RoleStatusList } from '../../roleDisplay/RoleStatusList';
-import { useOpenActivation, type ActivationIntent } from '../activationDraft';
-import {
-  buildResultToast,
-  describeActivationResult,
-  summarizeFailedResults,
-} from './describeActivationResults';
+import { useToaster } from '../../../ui';
+import { buildResultToast, summarizeFailedResults } from './describeActivationResults';
+import { FailurePanel } from './FailurePanel';
+import { RenewalResult } from './RenewalResult';
+import { isResultStale } from './resultRules';
 
-function isDurationRefusal({ progress }: ActivationResult): boolean {
-  return (
-    'failure' in progress &&
-    progress.failure.code === 'policyViolation' &&
-    progress.failure.ruleNames.includes('ExpirationRule')
-  );
-}
-
-/** Reopens the form as it was filled in, for the roles that failed. */
-function buildRetryIntent(failedResults: readonly ActivationResult[]): ActivationIntent {
-  return {
-    roles: failedResults.map(({ role }) => role),
-    isRenewal: failedResults.some(({ isRenewal }) => isRenewal),
-    initialValues: maxBy(failedResults, ({ details }) => details?.durationMinutes)?.details,
-    refusedDurationMinutes: failedResults.find(isDurationRefusal)?.details?.durationMinutes,
-  };
-}
-
-function FailurePanel({ results }: { results: readonly ActivationResult[] }): ReactElement {
-  const { activationResults, metadataStore } = useAccountServices();
-  const metadata = useStore(metadataStore);
-  const { activated } = useRoleCards();
-  const openActivation = useOpenActivation();
-  const failedResults = results.filter(({ progress }) => 'failure' in progress);
-  const title = summarizeFailedResults(results, (roleKey) =>
-    activated.some(({ role, state }) => role.key === roleKey && state !== 'expired'),
-  );
-  useAnnouncement(title);
-
-  return (
-    <Card style={styles.panel}>
-      <View style={styles.titleRow}>
-        <Text role="heading" variant="body1Strong" style={styles.title}>
-          {title}
-        </Text>
-        <IconButton
-          icon="dismiss"
-          iconSize={18}
-          accessibilityLabel="Dismiss results"
-          onPress={activationResults.clearResults}
-        />
-      </View>
-      <RoleStatusList
-        rows={results.map((result) => ({
-          card: buildRoleCard(result.role, metadata),
-          ...describeActivationResult(result),
-        }))}
-      />
-      <Button
-        label="Try again"
-        size="medium"
-        appearance="tinted"
-        onPress={() => openActivation(buildRetryIntent(failedResults))}
-      />
-    </Card>
-  );
-}
-
-/** Good news passes as a toast. A failure stays above the list until it is dismissed. */
-export function ActivationResults(): ReactElement | null {
-  const { store, clearResults } = useAccountServices().activationResults;
+/** A success is a toast. A failure stays above the list until it is dismissed or becomes stale. */
+export function ActivationResults(): ReactElement {
+  const { store, removeResults } = useAccountServices().activationResults;
   const { results } = useStore(store);
+  const cards = useRoleCards();
   const { showToast } = useToaster();
+  const [renewals, activations] = useMemo(() => {
+    const currentResults = results.filter((result) => !isResultStale(result, cards));
+    return partition(currentResults, ({ isRenewal }) => isRenewal);
+  }, [cards, results]);
 
   useEffect(() => {
-    const areAllAccepted = results.every(
+    removeResults((result) => results.includes(result) && isResultStale(result, cards));
+  }, [cards, removeResults, results]);
+
+  useEffect(() => {
+    const areAllAccepted = activations.every(
       ({ progress: { state } }) => state === 'succeeded' || state === 'open',
     );
-    if (results.length > 0 && areAllAccepted) {
-      showToast(buildResultToast(results));
-      clearResults();
+    if (activations.length > 0 && areAllAccepted) {
+      showToast(buildResultToast(activations));
+      removeResults((result) => activations.includes(result));
     }
-  }, [clearResults, results, showToast]);
+  }, [activations, removeResults, showToast]);
 
-  return results.some(({ progress }) => 'failure' in progress) ? (
-    <FailurePanel results={results} />
-  ) : null;
+  const haveAllFailed = activations.every(({ progress }) => progress.state === 'failed');
+  return (
+    <>
+      {renewals.map((result) => (
+        <RenewalResult key={result.role.key} result={result} />
+      ))}
+      {activations.some(({ progress }) => 'failure' in progress) && (
+        <FailurePanel
+          title={summarizeFailedResults(activations)}
+          tone={haveAllFailed ? 'danger' : 'warning'}
+          results={activations}
+        />
+      )}
+    </>
+  );
 }
-
-const styles = StyleSheet.create({
-  panel: { padding: SPACING.l, paddingTop: SPACING.xs },
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginRight: -SPACING.m,
-    marginBottom: -SPACING.s,
-  },
-  title: { flex: 1, paddingVertical: SPACING.s },
-});

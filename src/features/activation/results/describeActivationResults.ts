@@ -1,5 +1,6 @@
 import type { ActivationResult } from '../../../roleRequests/writing/activationResults';
 import type { Toast } from '../../../ui';
+import { formatCount } from '../../../ui/format';
 import { describeRequestFailure } from '../../errors/describeRequestFailure';
 import type { RoleStatus } from '../../roleDisplay/RoleStatusList';
 
@@ -14,7 +15,7 @@ const PROPAGATION_MESSAGE = 'Other services can take a few minutes, or a new sig
 export function describeActivationResult({ progress }: ActivationResult): RoleStatus {
   switch (progress.state) {
     case 'sending':
-      return { mark: 'busy' };
+      return { mark: 'busy', label: 'Sending' };
     case 'succeeded':
       return { mark: 'success', label: 'Active' };
     case 'open':
@@ -32,39 +33,34 @@ function countSuccesses(results: readonly ActivationResult[]): number {
   return results.filter(({ progress }) => progress.state === 'succeeded').length;
 }
 
-/** Heads results that include a failure. isRoleActive tells a failed renewal's two cases apart. */
-export function summarizeFailedResults(
-  results: readonly ActivationResult[],
-  isRoleActive: (roleKey: string) => boolean,
-): string {
-  const renewal = results.find(({ isRenewal, progress }) => isRenewal && 'failure' in progress);
-  if (renewal && isRoleActive(renewal.role.key)) {
-    return 'Not renewed. The role is still active.';
-  }
-  if (renewal) {
-    const verb = renewal.progress.state === 'failed' ? 'is no longer' : 'may no longer be';
-    return `${renewal.role.displayName} ${verb} active`;
-  }
+/** Returns the title for results that include a failure. */
+export function summarizeFailedResults(results: readonly ActivationResult[]): string {
+  const hasUnknownOutcome = results.some(({ progress }) => progress.state === 'unconfirmed');
   if (results.length > 1) {
-    return `${countSuccesses(results)} of ${results.length} roles activated`;
+    const verb = hasUnknownOutcome ? 'confirmed' : 'activated';
+    return `${countSuccesses(results)} of ${results.length} roles ${verb}`;
   }
-  return results[0]?.progress.state === 'failed' ? 'Not activated' : 'No answer from Microsoft';
+  return hasUnknownOutcome ? 'No answer from Microsoft' : 'Not activated';
+}
+
+export function buildSuccessToast(title: string, message = PROPAGATION_MESSAGE): Toast {
+  return { tone: 'success', icon: 'checkmarkCircleFilled', title, message };
 }
 
 /** Summarizes results without a failure. The cards under Active give each role's own state. */
 export function buildResultToast(results: readonly ActivationResult[]): Toast {
   const successCount = countSuccesses(results);
+  const openCount = results.length - successCount;
   if (successCount === 0) {
-    const title = results.length === 1 ? 'Request sent' : `${results.length} requests sent`;
+    const title = openCount === 1 ? 'Request sent' : `${openCount} requests sent`;
     return { tone: 'brand', icon: 'clockFilled', title, message: 'Access hasn’t started yet.' };
   }
-  const countText =
-    successCount === results.length ? successCount : `${successCount} of ${results.length}`;
-  const subject = results.length === 1 ? results[0]?.role.displayName : undefined;
-  return {
-    tone: 'success',
-    icon: 'checkmarkCircleFilled',
-    title: `${subject ?? `${countText} roles`} activated`,
-    message: PROPAGATION_MESSAGE,
-  };
+  if (openCount > 0) {
+    return buildSuccessToast(
+      `${successCount} of ${results.length} roles activated`,
+      `${formatCount(openCount, 'request is', 'requests are')} still waiting.`,
+    );
+  }
+  const subject = successCount === 1 ? results[0]?.role.displayName : undefined;
+  return buildSuccessToast(`${subject ?? `${successCount} roles`} activated`);
 }

@@ -5,8 +5,8 @@ import { describeScope } from '../../roleDisplay/describeRole';
 
 /** deburr removes combining marks and maps letters such as ø and ß, which do not decompose. */
 function normalizeText(text: string): string {
-  // The iOS keyboard turns ' into ’ as it is typed.
-  return deburr(text.normalize('NFKD')).toLowerCase().replace(/[‘’]/g, "'");
+  // Upper case has one form of Greek sigma. The iOS keyboard turns ' into ’ as it is typed.
+  return deburr(text.normalize('NFKD')).toUpperCase().replace(/[‘’]/g, "'");
 }
 
 const getSearchableText = memoizeByOwner((card: RoleCard) =>
