@@ -1,4 +1,4 @@
-import canonicalize from 'canonicalize';
+import { parseJson } from '../lib/parseJson';
 
 export type AuditAction =
   | 'signIn'
@@ -42,6 +42,16 @@ export interface AuditEvent extends AuditActor {
   justification?: string;
   ticketNumber?: string;
   ticketSystem?: string;
+  /** On `export`: the seq of the file's first line. */
+  firstSeq?: number;
+  /** On `export`: the number of lines that the file should have, this entry included. */
+  entryCount?: number;
+  /** On `export`, when the chain was broken on the phone. */
+  firstBrokenSeq?: number;
+  /** These three are on `chainReset`, and name the end of the chain that was replaced. */
+  previousChainId?: string;
+  previousLastSeq?: number;
+  previousLastHash?: string;
 }
 
 export interface AuditEntry extends AuditEvent {
@@ -53,16 +63,33 @@ export interface AuditEntry extends AuditEvent {
   hash: string;
 }
 
-export type ComputeSha256Hex = (text: string) => string;
+const REQUIRED_TEXT_FIELDS = ['action', 'result', 'detail', 'chainId', 'prevHash', 'hash'];
 
-export const GENESIS_HASH = '0'.repeat(64);
+function isFieldValue(value: unknown): boolean {
+  return typeof value === 'string' ? value.isWellFormed() : Number.isFinite(value);
+}
 
-/** Returns SHA-256 of prevHash followed by the RFC 8785 JSON of the entry. */
-export function computeEntryHash(
-  entry: Omit<AuditEntry, 'hash'>,
-  computeSha256Hex: ComputeSha256Hex,
-): string {
-  return computeSha256Hex(entry.prevHash + String(canonicalize(entry)));
+function isEntry(value: unknown): value is AuditEntry {
+  if (typeof value !== 'object' || value === null) {
+    return false;
+  }
+  const fields = value as Record<string, unknown>;
+  return (
+    Number.isSafeInteger(fields.seq) &&
+    typeof fields.timestamp === 'string' &&
+    !Number.isNaN(Date.parse(fields.timestamp)) &&
+    REQUIRED_TEXT_FIELDS.every((name) => typeof fields[name] === 'string') &&
+    Object.values(fields).every(isFieldValue)
+  );
+}
+
+/**
+ * Returns undefined unless json is safe to hash and to display. It may still have been altered, so
+ * `action` and `result` can hold any string.
+ */
+export function parseEntry(json: string): AuditEntry | undefined {
+  const value = parseJson(json);
+  return isEntry(value) ? value : undefined;
 }
 
 /** Copies only the identifying fields of an account, which is absent while signed out. */

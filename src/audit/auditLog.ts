@@ -1,13 +1,21 @@
-import mapValues from 'lodash/mapValues';
+import min from 'lodash/min';
 import { createTaskQueue } from '../lib/taskQueue';
 import type { KeyValueStore } from '../platform/keyValueStore';
 import type { Platform } from '../platform/platform';
-import { computeEntryHash, GENESIS_HASH, type AuditEntry, type AuditEvent } from './auditEntry';
+import type { AuditEvent } from './auditEntry';
+import { createExporter, type ExportLog } from './auditExport';
+import type { AuditReader } from './auditReader';
 import type { AuditWriter } from './auditWriter';
-import { openCheckpointStore } from './checkpointStore';
+import { createChainWriter } from './chainWriter';
+import { resolveLaunchCheckpoint, type Checkpoint } from './checkpoint';
+import { openCheckpointKeychain } from './checkpointKeychain';
+import type { ChainBreak } from './hashChain';
+import { createStoredChain, findChainBreak } from './storedChain';
 
-export interface AuditLog extends AuditWriter {
-  readEntry(seq: number): AuditEntry | undefined;
+export { getEntryKey } from './entryStore';
+
+export interface AuditLog extends AuditReader, AuditWriter {
+  exportLog: ExportLog;
 }
 
 export interface AuditLogOptions {
@@ -17,62 +25,41 @@ export interface AuditLogOptions {
   onWriteFailure: () => void;
 }
 
-export function getEntryKey(seq: number): string {
-  return `audit/entry/${seq}`;
-}
-
-/** RFC 8785 forbids lone surrogates. */
-function toWellFormedEvent(event: AuditEvent): AuditEvent {
-  return mapValues(event, (value) =>
-    typeof value === 'string' ? value.toWellFormed() : value,
-  ) as AuditEvent;
-}
-
 export async function openAuditLog(options: AuditLogOptions): Promise<AuditLog> {
-  const { keyValueStore, getTimeMs, onWriteFailure } = options;
-  const { cryptoProvider, secureStore } = options.platform;
-  const enqueueAppend = createTaskQueue();
+  const { platform, keyValueStore, getTimeMs, onWriteFailure } = options;
+  const chain = createStoredChain(platform, keyValueStore);
+  const { entryStore } = chain;
+  const keychain = await openCheckpointKeychain(platform.secureStore, entryStore.hasEntry);
+  const launchCheckpoint = resolveLaunchCheckpoint(keychain.getSavedCheckpoint(), entryStore, () =>
+    platform.cryptoProvider.createUuid(),
+  );
+  const writer = createChainWriter({
+    chain,
+    keychain,
+    launchCheckpoint,
+    getTimeMs,
+    onWriteFailure,
+  });
+  const { checkpointStore, retainEntries } = writer;
+  const enqueueTask = createTaskQueue();
 
-  function readEntry(seq: number): AuditEntry | undefined {
-    const json = keyValueStore.getString(getEntryKey(seq));
-    return json === undefined ? undefined : (JSON.parse(json) as AuditEntry);
-  }
-
-  const checkpointStore = await openCheckpointStore(secureStore, (seq) => Boolean(readEntry(seq)));
-  const getLastSeq = (): number => checkpointStore.getCheckpoint()?.lastSeq ?? 0;
-
-  async function writeEntry(event: AuditEvent): Promise<boolean> {
-    const checkpoint = checkpointStore.getCheckpoint() ?? {
-      chainId: cryptoProvider.createUuid(),
-      firstSeq: 1,
-      anchorHash: GENESIS_HASH,
-      lastSeq: 0,
-      lastHash: GENESIS_HASH,
-    };
-    const seq = checkpoint.lastSeq + 1;
-    const entry = {
-      seq,
-      timestamp: new Date(getTimeMs()).toISOString(),
-      ...toWellFormedEvent(event),
-      chainId: checkpoint.chainId,
-      prevHash: checkpoint.lastHash,
-    };
-    const hash = computeEntryHash(entry, (text) => cryptoProvider.computeSha256Hex(text));
-
-    try {
-      await checkpointStore.commitCheckpoint({ ...checkpoint, lastSeq: seq, lastHash: hash }, () =>
-        keyValueStore.setString(getEntryKey(seq), JSON.stringify({ ...entry, hash })),
-      );
-      return true;
-    } catch {
-      onWriteFailure();
-      return false;
-    }
+  /** Resolves the checkpoint that write produced, or undefined if write failed. */
+  function enqueueWrite(write: () => Promise<void>): Promise<Checkpoint | undefined> {
+    return enqueueTask(async () => {
+      try {
+        await write();
+        return checkpointStore.getState();
+      } catch {
+        onWriteFailure();
+        return undefined;
+      }
+    });
   }
 
   function isRecorded(event: AuditEvent, afterSeq: number): boolean {
-    for (let seq = getLastSeq(); seq > afterSeq; seq -= 1) {
-      const entry = readEntry(seq);
+    const { firstSeq, lastSeq } = checkpointStore.getState();
+    for (let seq = lastSeq; seq > afterSeq && seq >= firstSeq; seq -= 1) {
+      const entry = entryStore.readEntry(seq);
       if (entry && entry.localId === event.localId) {
         return entry.result !== 'pending' || event.result === 'pending';
       }
@@ -80,11 +67,46 @@ export async function openAuditLog(options: AuditLogOptions): Promise<AuditLog> 
     return false;
   }
 
+  function findInsertedEntry(): ChainBreak | undefined {
+    const { lastSeq } = checkpointStore.getState();
+    const seq = min(entryStore.listSeqs().filter((storedSeq) => storedSeq > lastSeq));
+    return seq === undefined ? undefined : { seq, cause: 'inserted' };
+  }
+
+  async function verifyChain(signal?: AbortSignal): Promise<ChainBreak | undefined> {
+    const chainBreak =
+      (await retainEntries(() => findChainBreak(chain, checkpointStore.getState(), signal))) ??
+      findInsertedEntry();
+    if (chainBreak) {
+      await enqueueWrite(() => writer.recordBreak(chainBreak));
+    }
+    return checkpointStore.getState().firstBreak;
+  }
+
+  await enqueueWrite(writer.writeChainReset);
+
   return {
-    readEntry,
-    getLastSeq,
-    appendEvent: (event) => enqueueAppend(() => writeEntry(event)),
+    checkpointStore,
+    verifyChain,
+    readEntry: entryStore.readEntry,
+    getLastSeq: () => checkpointStore.getState().lastSeq,
+
+    appendEvent: (event) => enqueueWrite(() => writer.writeEvent(() => event)).then(Boolean),
+
     appendRequestEvent: (event, afterSeq) =>
-      enqueueAppend(async () => isRecorded(event, afterSeq) || writeEntry(event)),
+      enqueueWrite(async () => {
+        if (!isRecorded(event, afterSeq)) {
+          await writer.writeEvent(() => event);
+        }
+      }).then(Boolean),
+
+    exportLog: createExporter({
+      chain,
+      checkpointStore,
+      fileSharing: platform.fileSharing,
+      retainEntries,
+      verifyChain,
+      appendEvent: (buildEvent) => enqueueWrite(() => writer.writeEvent(buildEvent)),
+    }),
   };
 }

@@ -1,3 +1,5 @@
 export type AuditLogRoutes = {
   AuditLog: undefined;
+  AuditEntry: { seq: number };
+  AuditIntegrity: undefined;
 };
