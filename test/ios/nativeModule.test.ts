@@ -17,6 +17,11 @@ function listSignatures(objectiveCSource) {
   return signatures.map((signature) => signature.replace(/\s+/g, ' ').trim());
 }
 
+/** Returns the first capture group of each match in the Swift files. */
+function listSwiftMatches(pattern) {
+  return swiftPaths.flatMap((filePath) => [...readText(filePath).matchAll(pattern)].map((match) => match[1]));
+}
+
 function toSelector(text) {
   return text.match(/\w+:/g)?.join('') ?? text.match(/\w+$/)[0];
 }
@@ -51,14 +56,24 @@ test('the adapter implements every method of the generated protocol', () => {
 });
 
 test('the adapter sends exactly the selectors that Swift and codegen declare for it', () => {
-  const swiftSelectors = swiftPaths.flatMap((filePath) =>
-    [...readText(filePath).matchAll(/@objc\(([\w:]+)\)\s+[\w ]*\bfunc\b/g)].map((match) => match[1]),
-  );
+  const swiftSelectors = listSwiftMatches(/@objc\(([\w:]+)\)\s+[\w ]*\bfunc\b/g);
   const emitterSelectors = listSignatures(generatedHeader)
     .map(toSelector)
     .filter((selector) => selector.startsWith('emit'));
 
   expect(new Set(listSentSelectors(adapterSource))).toEqual(new Set([...swiftSelectors, ...emitterSelectors, ...FOUNDATION_SELECTORS]));
+});
+
+test('the adapter calls a @MainActor class only on the main queue', () => {
+  const classNames = listSwiftMatches(/@MainActor\s+[\w ]*\bclass (\w+)/g);
+  const undispatchedSource = adapterSource.replace(/dispatch_async\(dispatch_get_main_queue\(\).+?\n {2}}\);/gs, '');
+
+  expect(classNames).not.toEqual([]);
+  expect(classNames.filter((className) => undispatchedSource.includes(`[${className}`))).toEqual([]);
+});
+
+test('every Swift class keeps its module-qualified Objective-C runtime name', () => {
+  expect(listSwiftMatches(/@objc\((\w+)\)[@\w\s]*\bclass\b/g)).toEqual([]);
 });
 
 test.each(swiftPaths)('%s parses', (filePath) => {

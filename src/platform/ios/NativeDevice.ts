@@ -36,6 +36,8 @@ export interface Spec extends TurboModule {
   isDebuggerAttached(): boolean;
   isScreenCaptured(): boolean;
   setPrivacyCoverSuppressed(isSuppressed: boolean): void;
+  /** Hides the cover that the background left up. Ignored unless the app is active. */
+  releasePrivacyCover(): void;
   dismissShareSheet(): void;
 
   /** No event is emitted before this call. It emits the current network state. */

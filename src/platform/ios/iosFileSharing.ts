@@ -9,6 +9,7 @@ export function createIosFileSharing(
   nativeDevice: Pick<Spec, 'dismissShareSheet'>,
 ): FileSharing {
   const directory = `${fileSystem.TemporaryDirectoryPath}/exports`;
+  let resolveShare: (() => void) | undefined;
 
   return {
     async appendToFile(fileName, text) {
@@ -24,11 +25,18 @@ export function createIosFileSharing(
       });
     },
 
-    async shareFile(fileName) {
-      await shareSheet.share({ url: `file://${encodeURI(`${directory}/${fileName}`)}` });
-    },
+    shareFile: (fileName) =>
+      new Promise((resolve, reject) => {
+        resolveShare = resolve;
+        const url = `file://${encodeURI(`${directory}/${fileName}`)}`;
+        shareSheet.share({ url }).then(() => resolve(), reject);
+      }),
 
-    dismissShareSheet: () => nativeDevice.dismissShareSheet(),
+    dismissShareSheet() {
+      nativeDevice.dismissShareSheet();
+      // UIKit need not call the completion handler of a sheet that the app dismisses.
+      resolveShare?.();
+    },
 
     async deleteFiles() {
       if (await fileSystem.exists(directory)) {

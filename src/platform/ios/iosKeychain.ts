@@ -20,6 +20,8 @@ export function createIosSecureStore(
     },
   };
 
+  let pendingPromptCount = 0;
+
   function classifyError(error: unknown): SecureStoreErrorCode {
     const code = error instanceof Error && 'code' in error ? error.code : undefined;
     if (code === keychain.ERROR_CODE.AUTH_CANCELED) {
@@ -51,10 +53,12 @@ export function createIosSecureStore(
     async readProtectedItem(name, promptReason) {
       // The prompt makes the app inactive, which would otherwise show the privacy cover.
       nativeDevice.setPrivacyCoverSuppressed(true);
+      pendingPromptCount += 1;
       try {
         return await readPassword(name, { authenticationPrompt: { title: promptReason } });
       } finally {
-        nativeDevice.setPrivacyCoverSuppressed(false);
+        pendingPromptCount -= 1;
+        nativeDevice.setPrivacyCoverSuppressed(pendingPromptCount > 0);
       }
     },
 
