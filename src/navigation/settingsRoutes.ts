@@ -1,3 +1,6 @@
 export type SettingsRoutes = {
   Settings: undefined;
+  LockTimeout: undefined;
+  DeviceChecks: undefined;
+  ManagedKeys: undefined;
 };

@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/stack';
-import { useAccountServices, useSessionState } from '../../session/serviceHooks';
-import { Avatar, ListRow, ListSection, NavigationBar, Screen, ScrollContent } from '../../ui';
+import { useAccountServices, useServices, useSessionState } from '../../session/serviceHooks';
+import { Avatar, ListRow, ListSection, NavigationBar, Screen, ScrollContent, Text } from '../../ui';
+import { PRODUCT_NAME } from '../branding/useBranding';
 import { RegistrationSection } from '../organisations/RegistrationSection';
 import { ReminderSettings } from '../reminders/ReminderSettings';
 import { RoleSettings } from '../roles/RoleSettings';
+import { ManagementSection } from './ManagementSection';
+import { SecuritySection } from './SecuritySection';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const { platform, sessionManager } = useServices();
   const { account, isDemo } = useAccountServices();
   const organisation = useSessionState().currentSession?.organisation;
+  const { version, buildNumber } = platform.appInfo;
 
   return (
     <Screen header={<NavigationBar title="Settings" onBack={navigation.goBack} />}>
@@ -16,14 +21,17 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ListSection>
           <ListRow
             title={account.displayName}
+            isTitleStrong
             subtitle={account.userPrincipalName}
             leading={<Avatar name={account.displayName} size={48} />}
           />
         </ListSection>
+        <SecuritySection />
+        <ManagementSection />
+        {!isDemo && <ReminderSettings />}
         <RoleSettings />
-        {organisation && !isDemo && (
+        {organisation && !isDemo ? (
           <>
-            <ReminderSettings />
             <RegistrationSection organisation={organisation} />
             <ListSection>
               <ListRow
@@ -33,7 +41,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
               />
             </ListSection>
           </>
+        ) : (
+          <ListSection footer="Leaving clears the sample roles and anything you changed.">
+            <ListRow title="Leave demo" titleColor="brandText" onPress={sessionManager.exitDemo} />
+          </ListSection>
         )}
+        <Text variant="caption1" color="textSecondary" isCentered selectable>
+          {`${PRODUCT_NAME} ${version} (${buildNumber})`}
+        </Text>
       </ScrollContent>
     </Screen>
   );
