@@ -11,6 +11,7 @@ const TRANSPILED_PACKAGES = [
   'split-on-first',
   'p-limit',
   'yocto-queue',
+  'plist',
 ];
 
 module.exports = {
