@@ -27,11 +27,13 @@ export function getManagedConfig(
 
 export function canEditOrganisation(policy: ManagedPolicy, organisation: Organisation): boolean {
   const { clientId, tenantId } = getManagedConfig(policy, organisation);
-  return clientId === undefined || tenantId === undefined;
+  const hasUnmanagedId = clientId === undefined || tenantId === undefined;
+  return hasUnmanagedId && !isSignInBlocked(policy, organisation);
 }
 
 export function canRemoveOrganisation(policy: ManagedPolicy, organisation: Organisation): boolean {
-  return getManagedConfig(policy, organisation).tenantId === undefined;
+  const { tenantId } = getManagedConfig(policy, organisation);
+  return tenantId === undefined && !isSignInBlocked(policy, organisation);
 }
 
 /** An invalid managed ID blocks only the organisation that it was meant for. */

@@ -22,6 +22,7 @@ export function ClassificationBanner({ edge }: { edge: 'top' | 'bottom' }): Reac
   return (
     <View style={{ backgroundColor }}>
       <Text
+        aria-label={`Classification: ${label}`}
         variant="caption2Strong"
         isCentered
         maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
