@@ -31,6 +31,7 @@ export interface DeviceState extends IntegrityReport {
   /** Added to the wall clock alone, as when the user changes the date. */
   wallClockSkewMs: number;
   failsStorageWrites: boolean;
+  failsKeychainReads: boolean;
   failsKeychainWrites: boolean;
   failsFileWrites: boolean;
 }
@@ -78,6 +79,7 @@ const DEFAULT_STATE: DeviceState = {
   clockOffsetMs: 0,
   wallClockSkewMs: 0,
   failsStorageWrites: false,
+  failsKeychainReads: false,
   failsKeychainWrites: false,
   failsFileWrites: false,
 };

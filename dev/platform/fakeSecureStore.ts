@@ -36,7 +36,7 @@ export function createFakeSecureStore({ device, callNative, waitUntil }: AppProc
     readItem: (name) =>
       callNative(() => {
         const item = device.keychain.get(name);
-        if (item?.protection === 'userPresence') {
+        if (item?.protection === 'userPresence' || device.getState().failsKeychainReads) {
           throw new SecureStoreError(name, 'inaccessible');
         }
         return item?.value;

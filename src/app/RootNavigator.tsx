@@ -10,6 +10,7 @@ import { ActivateSheet } from '../features/activation/ActivateSheet';
 import { AUDIT_LOG_SCREENS } from '../features/auditLog/auditLogScreens';
 import { DeactivateDialog } from '../features/deactivation/DeactivateDialog';
 import { SignOutDialog } from '../features/deactivation/SignOutDialog';
+import { useScreenshotNotice } from '../features/deviceSecurity/useScreenshotNotice';
 import { useLockService, useLockSettings } from '../features/lock/lockHooks';
 import { LockSetupScreen } from '../features/lock/LockSetupScreen';
 import { AddOrganisationSheet } from '../features/organisations/AddOrganisationSheet';
@@ -32,6 +33,7 @@ import { useManagedPolicy, useSessionState } from '../session/serviceHooks';
 import { selectCurrentAccount } from '../session/sessionState';
 import { RADIUS, useTheme } from '../ui';
 import { ScreenLayout } from './ScreenLayout';
+import { useCover } from './useCover';
 
 /** The first screen of each flow is its root. */
 const SCREENS_BY_FLOW = {
@@ -92,12 +94,15 @@ export function RootNavigator(): ReactElement {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.canvas } };
   }, [colors, isDark]);
+  // Swiping a covered route away would discard its draft or its results unseen.
+  const gestureEnabled = useCover() === undefined;
   useReminderTaps(navigationRef);
+  useScreenshotNotice(navigationRef);
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, sheetCornerRadius: RADIUS.sheet }}
+        screenOptions={{ gestureEnabled, headerShown: false, sheetCornerRadius: RADIUS.sheet }}
         screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
       >
         {/* A new key closes every route, so that none outlives its flow or its organisation. */}

@@ -4,22 +4,34 @@ import { StyleSheet, View } from 'react-native';
 import { ClassificationBanner } from '../features/branding/ClassificationBanner';
 import { DemoBanner } from '../features/demo/DemoBanner';
 import { DemoPrompt } from '../features/demo/DemoPrompt';
+import { ScreenCaptureNotice } from '../features/deviceSecurity/ScreenCaptureNotice';
+import { SecurityWarningScreen } from '../features/deviceSecurity/SecurityWarningScreen';
 import { CoverScreen } from '../features/lock/CoverScreen';
-import { useIsLocked, useLockService } from '../features/lock/lockHooks';
+import { useLockService } from '../features/lock/lockHooks';
 import { LockScreen } from '../features/lock/LockScreen';
+import { WriteFailureScreen } from '../features/recovery/WriteFailureScreen';
 import { RouteScopeContext } from '../navigation/routeStore';
 import { useAppNavigation } from '../navigation/stack';
 import { useSessionState } from '../session/serviceHooks';
 import { ScreenChromeContext, ToastHost, UserActivityContext, type ScreenChrome } from '../ui';
+import { useCover, type Cover } from './useCover';
+
+const COVER_SCREENS: Record<Cover, ReactElement> = {
+  lock: <LockScreen />,
+  screenCapture: <ScreenCaptureNotice />,
+  securityWarning: <SecurityWarningScreen />,
+  writeFailure: <WriteFailureScreen />,
+};
 
 /**
- * Wraps every route. The lock replaces the content here instead of unmounting the navigator, which
+ * Wraps every route. A cover replaces the content here instead of unmounting the navigator, which
  * could orphan a native modal.
  */
 export function ScreenLayout({ children }: { children: ReactElement }): ReactElement {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
-  const isLocked = useIsLocked();
+  const cover = useCover();
+  const isContentInFront = isFocused && !cover;
   const { recordActivity } = useLockService();
   const { demoSession } = useSessionState();
   const [routeScope] = useState({});
@@ -37,21 +49,21 @@ export function ScreenLayout({ children }: { children: ReactElement }): ReactEle
         </>
       ),
       bottomBanner: <ClassificationBanner edge="bottom" />,
-      toast: isFocused && !isLocked && <ToastHost />,
+      toast: isContentInFront && <ToastHost />,
       setStatusBarStyle,
     }),
-    [isFocused, isLocked, setStatusBarStyle],
+    [isContentInFront, setStatusBarStyle],
   );
-  const cover = isFocused ? <LockScreen /> : <CoverScreen />;
+  const coverScreen = cover && (isFocused ? COVER_SCREENS[cover] : <CoverScreen />);
 
   return (
     <View style={styles.screen} onTouchStart={recordActivity}>
       <RouteScopeContext value={routeScope}>
         <UserActivityContext value={recordActivity}>
-          <ScreenChromeContext value={chrome}>{isLocked ? cover : children}</ScreenChromeContext>
+          <ScreenChromeContext value={chrome}>{coverScreen ?? children}</ScreenChromeContext>
         </UserActivityContext>
       </RouteScopeContext>
-      {isFocused && demoSession && <DemoPrompt demoSession={demoSession} />}
+      {isContentInFront && demoSession && <DemoPrompt demoSession={demoSession} />}
     </View>
   );
 }

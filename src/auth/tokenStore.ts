@@ -1,5 +1,7 @@
+import { parseJson } from '../lib/parseJson';
 import { createTaskQueue } from '../lib/taskQueue';
 import type { Platform } from '../platform/platform';
+import type { SecureStore } from '../platform/secureStore';
 import type { JsonStorage } from '../storage/jsonStorage';
 import { classifyPromptError, type StepUpResult } from './stepUp';
 
@@ -27,7 +29,28 @@ export interface TokenStore {
 
 /** A keychain write deletes before it adds, so writes alternate between two items. */
 const TOKEN_ITEMS = ['tokens.a', 'tokens.b'] as const;
+/** Names the newer item. It is absent after a reinstall or a reset, which keychain items survive. */
 const CURRENT_ITEM_KEY = 'currentTokenItem';
+
+type TokenItem = (typeof TOKEN_ITEMS)[number];
+
+function getOtherItem(item: TokenItem | undefined): TokenItem {
+  return item === 'tokens.a' ? 'tokens.b' : 'tokens.a';
+}
+
+async function findCurrentItem(
+  secureStore: SecureStore,
+  storage: JsonStorage,
+): Promise<TokenItem | undefined> {
+  const storedItem = storage.readValue(CURRENT_ITEM_KEY) as TokenItem | undefined;
+  // The stored name is out of date if its own write failed.
+  for (const item of storedItem ? [storedItem, getOtherItem(storedItem)] : []) {
+    if (await secureStore.hasItem(item)) {
+      return item;
+    }
+  }
+  return undefined;
+}
 
 export async function openTokenStore(
   { lifecycle, secureStore }: Pick<Platform, 'lifecycle' | 'secureStore'>,
@@ -35,49 +58,78 @@ export async function openTokenStore(
 ): Promise<TokenStore> {
   const enqueueWrite = createTaskQueue();
   const tokensByAccount = new Map<string, AccountTokens>();
-  let currentItem = TOKEN_ITEMS.find((item) => item === storage.readValue(CURRENT_ITEM_KEY));
-  let isLocked = currentItem !== undefined && (await secureStore.hasItem(currentItem));
+  /** The keychain's tokens for these accounts are older than this launch's changes. */
+  const changedAccountKeys = new Set<string>();
+  let currentItem = await findCurrentItem(secureStore, storage);
+  let isLocked = currentItem !== undefined;
   let hasUnsavedChanges = false;
+  let hasObsoleteItems = true;
 
   async function writeNextItem(): Promise<void> {
-    const nextItem = currentItem === TOKEN_ITEMS[0] ? TOKEN_ITEMS[1] : TOKEN_ITEMS[0];
+    const nextItem = getOtherItem(currentItem);
     const json = JSON.stringify(Object.fromEntries(tokensByAccount));
-    await secureStore.writeItem(nextItem, json, 'userPresence');
-    if (!storage.writeValue(CURRENT_ITEM_KEY, nextItem)) {
-      throw new Error(`Storage write failed: key=${CURRENT_ITEM_KEY}`);
-    }
-    currentItem = nextItem;
-  }
-
-  async function saveChanges(): Promise<void> {
-    const isEmpty = tokensByAccount.size === 0;
-    // Adding a protected item fails while the phone is locked. Deleting one does not.
-    if (!hasUnsavedChanges || isLocked || (!isEmpty && lifecycle.getState() !== 'active')) {
-      return;
-    }
     hasUnsavedChanges = false;
     try {
-      if (!isEmpty) {
-        await writeNextItem();
-      }
-      const obsoleteItems = TOKEN_ITEMS.filter((item) => isEmpty || item !== currentItem);
-      await Promise.all(obsoleteItems.map((item) => secureStore.deleteItem(item)));
+      await secureStore.writeItem(nextItem, json, 'userPresence');
     } catch {
-      // The previous item is intact. The next lifecycle change retries.
+      hasUnsavedChanges = true;
+      return;
+    }
+    currentItem = nextItem;
+    hasObsoleteItems = true;
+    if (!storage.writeValue(CURRENT_ITEM_KEY, nextItem)) {
       hasUnsavedChanges = true;
     }
   }
 
-  function scheduleSave(): void {
-    hasUnsavedChanges = true;
-    void enqueueWrite(saveChanges);
+  async function deleteObsoleteItems(): Promise<void> {
+    const obsoleteItems = TOKEN_ITEMS.filter((item) => item !== currentItem);
+    const results = await Promise.allSettled(
+      obsoleteItems.map((item) => secureStore.deleteItem(item)),
+    );
+    hasObsoleteItems = results.some(({ status }) => status === 'rejected');
   }
 
-  lifecycle.subscribe(() => void enqueueWrite(saveChanges));
-  if (!isLocked) {
-    // Keychain items survive a reinstall. Saving the empty store deletes them.
-    scheduleSave();
+  /** A step that fails leaves its flag set, and the next lifecycle change retries it. */
+  async function syncKeychain(): Promise<void> {
+    if (hasUnsavedChanges && !isLocked) {
+      if (tokensByAccount.size === 0) {
+        currentItem = undefined;
+        hasUnsavedChanges = false;
+        hasObsoleteItems = true;
+      } else if (lifecycle.getState() === 'active') {
+        // Adding a protected item fails while the phone is locked. Deleting one does not.
+        await writeNextItem();
+      }
+    }
+    if (hasObsoleteItems) {
+      await deleteObsoleteItems();
+    }
   }
+
+  const scheduleSync = (): void => void enqueueWrite(syncKeychain);
+
+  function scheduleSave(): void {
+    hasUnsavedChanges = true;
+    scheduleSync();
+  }
+
+  /** A corrupt item yields no tokens, so each account signs in again instead of staying locked. */
+  function loadTokens(json: string, accountKeys: readonly string[]): void {
+    const storedTokens = (parseJson(json) ?? {}) as Record<string, AccountTokens>;
+    isLocked = false;
+    for (const [accountKey, tokens] of Object.entries(storedTokens)) {
+      if (accountKeys.includes(accountKey) && !changedAccountKeys.has(accountKey)) {
+        tokensByAccount.set(accountKey, tokens);
+      } else {
+        hasUnsavedChanges = true;
+      }
+    }
+    scheduleSync();
+  }
+
+  lifecycle.subscribe(scheduleSync);
+  scheduleSync();
 
   return {
     isLocked: () => isLocked,
@@ -89,14 +141,9 @@ export async function openTokenStore(
         if (json === undefined) {
           return 'itemMissing';
         }
-        const storedTokens = JSON.parse(json) as Record<string, AccountTokens>;
-        isLocked = false;
-        for (const [accountKey, tokens] of Object.entries(storedTokens)) {
-          if (accountKeys.includes(accountKey)) {
-            tokensByAccount.set(accountKey, tokens);
-          } else {
-            scheduleSave();
-          }
+        // Another unlock, or deleteAllTokens, may have finished while the prompt was open.
+        if (isLocked) {
+          loadTokens(json, accountKeys);
         }
         return 'passed';
       } catch (error) {
@@ -108,11 +155,13 @@ export async function openTokenStore(
 
     setTokens(accountKey, tokens) {
       tokensByAccount.set(accountKey, tokens);
+      changedAccountKeys.add(accountKey);
       scheduleSave();
     },
 
     deleteTokens(accountKey) {
       tokensByAccount.delete(accountKey);
+      changedAccountKeys.add(accountKey);
       scheduleSave();
     },
 

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { openAuditLog, type AuditLog } from '../audit/auditLog';
-import { createStepUp } from '../auth/stepUp';
+import { createStepUp, type StepUp } from '../auth/stepUp';
 import { openTokenStore } from '../auth/tokenStore';
 import type { ManagedPolicy } from '../config/managedPolicy';
 import { createManagedPolicyStore } from '../config/managedPolicyStore';
@@ -9,8 +9,9 @@ import type { ReadonlyStore } from '../lib/store';
 import type { UnlockMethod } from '../platform/device';
 import type { Platform } from '../platform/platform';
 import { subscribeToForeground } from '../platform/subscribeToForeground';
-import { createJsonStorage, type JsonStorage } from '../storage/jsonStorage';
+import { assertValuesReadable, createJsonStorage, type JsonStorage } from '../storage/jsonStorage';
 import { openStorage } from '../storage/openStorage';
+import { createStorageHealthStore, type StorageHealth } from '../storage/storageHealth';
 import { createSessionManager, type SessionManager } from './sessionManager';
 
 /** The services that every feature may use. */
@@ -20,12 +21,17 @@ export interface CoreServices {
   managedPolicyStore: ReadonlyStore<ManagedPolicy>;
   serverClock: ServerClock;
   sessionManager: SessionManager;
+  /** Only for use without an account. Otherwise use sessionManager.verifyUser. */
+  stepUp: StepUp;
   /** For values that belong to the installation. An account's go in AccountServices.storage. */
   storage: JsonStorage;
-  /** Every failed write, the audit log's included, sets the flag. */
-  storageHealthStore: StoreApi<{ hasWriteFailed: boolean }>;
+  /** Every failed write, the audit log's included, sets hasWriteFailed. */
+  storageHealthStore: StoreApi<StorageHealth>;
   unlockMethodStore: ReadonlyStore<UnlockMethod>;
 }
+
+/** The audit log reports its own corrupt values, as a broken chain. */
+const AUDIT_KEY_PREFIX = 'audit/';
 
 /** Reads the method again on each foreground, because the user can change it in iOS Settings. */
 async function openUnlockMethodStore(platform: Platform): Promise<ReadonlyStore<UnlockMethod>> {
@@ -40,7 +46,9 @@ async function openUnlockMethodStore(platform: Platform): Promise<ReadonlyStore<
 /** Rejects with StorageFaultError when stored data cannot be read. It makes no network request. */
 export async function createCoreServices(platform: Platform): Promise<CoreServices> {
   const keyValueStore = await openStorage(platform);
-  const storageHealthStore = createStore(() => ({ hasWriteFailed: false }));
+  // Checked before any service starts, so that nothing is written to a damaged store.
+  assertValuesReadable(keyValueStore, AUDIT_KEY_PREFIX);
+  const storageHealthStore = createStorageHealthStore(platform.lifecycle);
   const onWriteFailure = (): void => storageHealthStore.setState({ hasWriteFailed: true });
   const storage = createJsonStorage(keyValueStore, onWriteFailure);
   const serverClock = createServerClock(platform.clock, storage);
@@ -51,12 +59,13 @@ export async function createCoreServices(platform: Platform): Promise<CoreServic
     openUnlockMethodStore(platform),
   ]);
   const managedPolicyStore = createManagedPolicyStore(platform);
+  const stepUp = createStepUp(platform.secureStore);
   const sessionManager = createSessionManager({
     platform,
     auditWriter: auditLog,
     managedPolicyStore,
     serverClock,
-    stepUp: createStepUp(platform.secureStore),
+    stepUp,
     storage,
     tokenStore,
   });
@@ -67,6 +76,7 @@ export async function createCoreServices(platform: Platform): Promise<CoreServic
     managedPolicyStore,
     serverClock,
     sessionManager,
+    stepUp,
     storage,
     storageHealthStore,
     unlockMethodStore,

@@ -15,6 +15,26 @@ export interface ScopedStorage extends JsonStorage {
   close(): void;
 }
 
+function readJsonValue(keyValueStore: KeyValueStore, key: string): unknown {
+  const json = keyValueStore.getString(key);
+  try {
+    return json === undefined ? undefined : JSON.parse(json);
+  } catch (error) {
+    throw new StorageFaultError('unreadable', { cause: error });
+  }
+}
+
+/** Throws StorageFaultError if the value of any key outside excludedKeyPrefix is corrupt. */
+export function assertValuesReadable(
+  keyValueStore: KeyValueStore,
+  excludedKeyPrefix: string,
+): void {
+  keyValueStore
+    .listKeys()
+    .filter((key) => !key.startsWith(excludedKeyPrefix))
+    .forEach((key) => readJsonValue(keyValueStore, key));
+}
+
 export function createJsonStorage(
   keyValueStore: KeyValueStore,
   onWriteFailure: () => void,
@@ -30,14 +50,7 @@ export function createJsonStorage(
   }
 
   return {
-    readValue(key) {
-      const json = keyValueStore.getString(key);
-      try {
-        return json === undefined ? undefined : (JSON.parse(json) as unknown);
-      } catch (error) {
-        throw new StorageFaultError('unreadable', { cause: error });
-      }
-    },
+    readValue: (key) => readJsonValue(keyValueStore, key),
 
     writeValue: (key, value) =>
       attemptWrite(() => keyValueStore.setString(key, JSON.stringify(value))),

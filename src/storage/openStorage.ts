@@ -10,18 +10,36 @@ const FORMAT_VERSION = 1;
 /** Encodes to 32 characters, which is as many as MMKV reads for AES-256. */
 const ENCRYPTION_KEY_BYTES = 24;
 
+/** Moves any files aside, so that the next openStorage starts a new installation. */
+export async function archiveStorage({ storageVolume }: StoragePlatform): Promise<void> {
+  try {
+    if (await storageVolume.hasFiles()) {
+      await storageVolume.archiveFiles();
+    }
+  } catch (error) {
+    throw new StorageFaultError('unwritable', { cause: error });
+  }
+}
+
 async function createStorage(
-  { cryptoProvider, secureStore, storageVolume }: StoragePlatform,
+  platform: StoragePlatform,
   existingKey: string | undefined,
 ): Promise<KeyValueStore> {
+  const { cryptoProvider, secureStore, storageVolume } = platform;
   // An existing key is kept, because archived files need it.
   const encryptionKey = existingKey ?? cryptoProvider.createRandomBase64Url(ENCRYPTION_KEY_BYTES);
   if (existingKey === undefined) {
     await secureStore.writeItem(ENCRYPTION_KEY_ITEM, encryptionKey, 'afterFirstUnlock');
   }
-  const store = await storageVolume.openStore(encryptionKey);
-  store.setString(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
-  return store;
+  try {
+    const store = await storageVolume.openStore(encryptionKey);
+    store.setString(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
+    return store;
+  } catch (error) {
+    // The next launch would report a file without its format version as corrupt.
+    await archiveStorage(platform);
+    throw new StorageFaultError('unwritable', { cause: error });
+  }
 }
 
 /** Rejects with StorageFaultError, and writes nothing, when existing files cannot be read. */

@@ -32,6 +32,7 @@ export const lockMachine = setup({
           { guard: ({ event }) => event.output === 'passed', target: 'unlocked' },
           { target: 'locked', actions: assign({ lastResult: ({ event }) => event.output }) },
         ],
+        onError: { target: 'locked', actions: assign({ lastResult: 'failed' }) },
       },
     },
     unlocked: { entry: assign({ lastResult: undefined }), on: { LOCK: 'locked' } },

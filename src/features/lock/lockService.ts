@@ -1,10 +1,11 @@
+import noop from 'lodash/noop';
 import { createActor, type ActorRefFrom } from 'xstate';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { toAuditActor } from '../../audit/auditEntry';
 import type { StepUpResult } from '../../auth/stepUp';
 import type { ReadonlyStore } from '../../lib/store';
 import { MS_PER_MINUTE } from '../../lib/time';
-import type { AppState } from '../../platform/device';
+import type { AppState, UnlockMethod } from '../../platform/device';
 import type { CoreServices } from '../../session/coreServices';
 import { listTenantAccounts, type SessionState } from '../../session/sessionState';
 import { createPersistedStore } from '../../storage/jsonStorage';
@@ -21,12 +22,12 @@ export interface LockService {
   isLocked(): boolean;
   unlockApp(): void;
   recordActivity(): void;
-  /** Prompts, and resolves whether access was granted. */
-  requestAuditAccess(): Promise<boolean>;
+  /** Prompts, and grants access if the user passes. */
+  requestAuditAccess(): Promise<StepUpResult>;
 }
 
 export function createLockService(services: CoreServices): LockService {
-  const { auditLog, managedPolicyStore, platform, sessionManager, storage } = services;
+  const { auditLog, managedPolicyStore, platform, sessionManager, stepUp, storage } = services;
   const choiceStore = createPersistedStore(storage, 'lockSettings', DEFAULT_LOCK_SETTINGS);
   const auditAccessStore = createStore(() => ({ hasAuditAccess: false }));
   const actor = createActor(lockMachine, {
@@ -45,9 +46,18 @@ export function createLockService(services: CoreServices): LockService {
   const hasAccount = (): boolean => listTenantAccounts(sessionManager.store.getState()).length > 0;
   const unlockApp = (): void => actor.send({ type: 'UNLOCK' });
 
+  /** Sign-in creates the step-up item, so it can be absent while signed out. */
+  async function verifySignedOutUser(promptReason: string): Promise<StepUpResult> {
+    // Without a passcode the item cannot be created, which verifyUser reports as itemMissing.
+    await stepUp.ensureItem().catch(noop);
+    return stepUp.verifyUser(promptReason);
+  }
+
   async function verifyUser(promptReason: string, purpose: string): Promise<StepUpResult> {
     const account = sessionManager.store.getState().currentSession?.organisation.account;
-    const result = await sessionManager.verifyUser(promptReason);
+    const result = await (hasAccount() ? sessionManager.verifyUser : verifySignedOutUser)(
+      promptReason,
+    );
     if (result === 'passed') {
       inactivityTimer.restartTimer();
     } else {
@@ -58,20 +68,40 @@ export function createLockService(services: CoreServices): LockService {
     return result;
   }
 
+  function lockApp(): void {
+    actor.send({ type: 'LOCK' });
+    platform.fileSharing.dismissShareSheet();
+  }
+
+  function revokeAuditAccess(): void {
+    if (auditAccessStore.getState().hasAuditAccess) {
+      auditAccessStore.setState({ hasAuditAccess: false });
+      platform.fileSharing.dismissShareSheet();
+    }
+  }
+
   function handleTimeout(): void {
-    auditAccessStore.setState({ hasAuditAccess: false });
+    revokeAuditAccess();
     if (getSettings().isLockEnabled && hasAccount()) {
-      actor.send({ type: 'LOCK' });
+      lockApp();
     }
   }
 
   function handleAppState(appState: AppState): void {
+    inactivityTimer.checkTimeout();
     if (appState === 'background') {
       promptsWhenActive = true;
-      auditAccessStore.setState({ hasAuditAccess: false });
+      revokeAuditAccess();
     } else if (appState === 'active' && promptsWhenActive) {
       promptsWhenActive = false;
-      inactivityTimer.checkTimeout();
+      unlockApp();
+    }
+  }
+
+  function handleUnlockMethod(unlockMethod: UnlockMethod): void {
+    if (unlockMethod === 'none' && hasAccount()) {
+      // iOS deleted the keychain items with the passcode, so this attempt signs every account out.
+      lockApp();
       unlockApp();
     }
   }
@@ -89,6 +119,7 @@ export function createLockService(services: CoreServices): LockService {
       currentSession?.status === 'signedIn'
     ) {
       inactivityTimer.restartTimer();
+      revokeAuditAccess();
     }
   }
 
@@ -96,6 +127,7 @@ export function createLockService(services: CoreServices): LockService {
   choiceStore.subscribe(inactivityTimer.restartTimer);
   managedPolicyStore.subscribe(inactivityTimer.checkTimeout);
   sessionManager.store.subscribe(handleSessionChange);
+  services.unlockMethodStore.subscribe(handleUnlockMethod);
   platform.lifecycle.subscribe(handleAppState);
   if (!hasAccount()) {
     actor.send({ type: 'RELEASE' });
@@ -116,9 +148,9 @@ export function createLockService(services: CoreServices): LockService {
     },
 
     async requestAuditAccess() {
-      const hasAuditAccess = (await verifyUser('Open the audit log', 'auditLog')) === 'passed';
-      auditAccessStore.setState({ hasAuditAccess });
-      return hasAuditAccess;
+      const result = await verifyUser('Open the audit log', 'auditLog');
+      auditAccessStore.setState({ hasAuditAccess: result === 'passed' });
+      return result;
     },
   };
 }

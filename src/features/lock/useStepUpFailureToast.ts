@@ -2,7 +2,9 @@ import type { StepUpResult } from '../../auth/stepUp';
 import { useToaster } from '../../ui';
 import { useUnlockMethod } from './useUnlockMethod';
 
-export function useStepUpFailureToast(): (result: StepUpResult) => void {
+export function useStepUpFailureToast(
+  message = 'Nothing was sent.',
+): (result: StepUpResult) => void {
   const { showToast } = useToaster();
   const { name, icon } = useUnlockMethod();
 
@@ -11,6 +13,6 @@ export function useStepUpFailureToast(): (result: StepUpResult) => void {
       tone: 'warning',
       icon,
       title: result === 'cancelled' ? `${name} cancelled` : `${name} check failed`,
-      message: 'Nothing was sent.',
+      message,
     });
 }

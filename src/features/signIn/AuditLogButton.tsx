@@ -1,13 +1,17 @@
-import { useEffect, useState, type ReactElement } from 'react';
 import { useNavigationState } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/stack';
-import { IconButton } from '../../ui';
+import { IconButton, useToaster } from '../../ui';
 import { useLockService } from '../lock/lockHooks';
+import { useStepUpFailureToast } from '../lock/useStepUpFailureToast';
 
 /** Opens the audit log without an account, after a step-up. */
 export function AuditLogButton(): ReactElement {
   const navigation = useAppNavigation();
   const { requestAuditAccess } = useLockService();
+  const { showToast } = useToaster();
+  const showStepUpFailure = useStepUpFailureToast('The audit log stays locked.');
+  const isVerifyingRef = useRef(false);
   const [grantCount, setGrantCount] = useState(0);
   // The navigator registers the route only once access has been granted.
   const isRouteRegistered = useNavigationState(({ routeNames }) => routeNames.includes('AuditLog'));
@@ -19,8 +23,20 @@ export function AuditLogButton(): ReactElement {
   }, [grantCount, isRouteRegistered, navigation]);
 
   async function openAuditLog(): Promise<void> {
-    if (await requestAuditAccess()) {
+    if (isVerifyingRef.current) {
+      return;
+    }
+    isVerifyingRef.current = true;
+    const result = await requestAuditAccess();
+    isVerifyingRef.current = false;
+
+    if (result === 'passed') {
       setGrantCount((count) => count + 1);
+    } else if (result === 'itemMissing') {
+      const message = 'The audit log opens only on a phone with a passcode.';
+      showToast({ tone: 'warning', icon: 'dialpad', title: 'Passcode needed', message });
+    } else {
+      showStepUpFailure(result);
     }
   }
 
