@@ -7,6 +7,7 @@ import type { Platform } from '../platform/platform';
 import type { JsonStorage } from '../storage/jsonStorage';
 import type { RoleCards } from './cards/roleCards';
 import { createRoleCardStore } from './cards/roleCardStore';
+import { enforceRetryAfter } from './catalog/enforceRetryAfter';
 import { createRoleCatalog, type RoleCatalog } from './catalog/roleCatalog';
 import { createRoleMetadataCache, type RoleMetadata } from './catalog/roleMetadata';
 import { createRoleRefresher, type RoleRefresher } from './catalog/roleRefresher';
@@ -39,10 +40,13 @@ export interface RoleServicesOptions {
   signInWithClaims: RoleWriter['signInWithClaims'];
 }
 
-export function createRoleServices(options: RoleServicesOptions): RoleServices {
+export function createRoleServices(accountOptions: RoleServicesOptions): RoleServices {
+  const { clock } = accountOptions.platform;
+  const directoryApi = enforceRetryAfter(accountOptions.directoryApi, clock);
+  const options = { ...accountOptions, directoryApi };
   const tracker = createRequestTracker(options.storage, options.auditWriter);
-  const catalog = createRoleCatalog({ ...options, clock: options.platform.clock, tracker });
-  const metadataCache = createRoleMetadataCache(options.directoryApi, options.storage);
+  const catalog = createRoleCatalog({ ...options, clock, tracker });
+  const metadataCache = createRoleMetadataCache(directoryApi, options.storage);
   const cardStore = createRoleCardStore({ ...options, catalog, metadataCache, tracker });
   const refresher = createRoleRefresher({ ...options, catalog, metadataCache, tracker, cardStore });
   const writer = createRoleWriter({ ...options, catalog, tracker, cardStore, refresher });

@@ -1,10 +1,10 @@
 import sortBy from 'lodash/sortBy';
 import { getPolicyKey, type Role } from '../../directory/roles';
-import { CLOCK_TOLERANCE_MS } from '../../directory/serverClock';
 import { MS_PER_MINUTE } from '../../lib/time';
 import type { RoleListsByKind } from '../catalog/roleLists';
 import type { RoleMetadata } from '../catalog/roleMetadata';
 import {
+  hasCreatedInstance,
   isEarlierInstance,
   isFinal,
   isReplicated,
@@ -72,11 +72,7 @@ function buildActivatedCard(instance: ActivatedInstance, sources: CardSources): 
   const { nowMs } = sources;
   const roleRequests = sources.requests.filter((request) => request.role.key === role.key);
   const deactivatableTimeMs = (startTimeMs ?? 0) + sources.minActiveDurationMs;
-  const activation = roleRequests.findLast(
-    ({ progress }) =>
-      progress.state === 'succeeded' &&
-      Math.abs((progress.startTimeMs ?? 0) - (startTimeMs ?? nowMs)) <= CLOCK_TOLERANCE_MS,
-  );
+  const activation = roleRequests.findLast((request) => hasCreatedInstance(request, startTimeMs));
   const card = buildRoleCard(role, sources);
   const state = getActivatedState(instance, roleRequests, nowMs);
 
@@ -110,7 +106,9 @@ function getRequestState(request: StoredRequest, sources: CardSources): RequestC
   if (isCancelling) {
     return 'cancelling';
   }
-  return progress.status === 'provisioning' ? 'pending' : progress.status;
+  // After its start, a scheduled role may be held, although no read has shown it yet.
+  const hasStarted = progress.startTimeMs !== undefined && progress.startTimeMs <= sources.nowMs;
+  return progress.status === 'provisioning' || hasStarted ? 'pending' : progress.status;
 }
 
 function buildRequestCard(request: StoredRequest, sources: CardSources): RequestCard {

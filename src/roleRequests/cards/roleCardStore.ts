@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { ServerClock } from '../../directory/serverClock';
 import type { ReadonlyStore } from '../../lib/store';
-import { MS_PER_DAY } from '../../lib/time';
+import { MS_PER_DAY, MS_PER_SECOND } from '../../lib/time';
 import type { CancelTimer } from '../../platform/clock';
 import type { Platform } from '../../platform/platform';
 import { subscribeToForeground } from '../../platform/subscribeToForeground';
@@ -24,14 +24,21 @@ interface RoleCardStoreOptions {
   minActiveDurationMs: number;
 }
 
-/** Returns the delay until time alone changes a card, or Infinity. */
-function getNextChangeDelayMs(cards: RoleCards, nowMs: number): number {
-  const changeTimesMs = cards.activated.flatMap(({ deactivatableTimeMs = 0, endTimeMs = 0 }) => [
-    deactivatableTimeMs,
-    endTimeMs - ENDING_SOON_MS,
-    endTimeMs,
-  ]);
-  return Math.min(...changeTimesMs.filter((timeMs) => timeMs > nowMs)) - nowMs;
+/** A timer's delay must fit in 32 bits. */
+const MAX_DELAY_MS = MS_PER_DAY;
+/** Before the first response, the time is an estimate that any account's response can correct. */
+const UNSYNCHRONIZED_MAX_DELAY_MS = 10 * MS_PER_SECOND;
+
+/** Returns the times, past ones included, at which time alone changes a card. */
+function listChangeTimesMs({ activated, requests }: RoleCards): number[] {
+  return [
+    ...activated.flatMap(({ deactivatableTimeMs = 0, endTimeMs = 0 }) => [
+      deactivatableTimeMs,
+      endTimeMs - ENDING_SOON_MS,
+      endTimeMs,
+    ]),
+    ...requests.flatMap(({ startTimeMs }) => startTimeMs ?? []),
+  ];
 }
 
 /** Holds the result of deriveRoleCards, and derives it again when an input or the time changes it. */
@@ -45,6 +52,17 @@ export function createRoleCardStore(options: RoleCardStoreOptions): RoleCardStor
   }));
   let cancelTimer: CancelTimer | undefined;
 
+  function scheduleUpdate(changeTimesMs: readonly number[], nowMs: number): void {
+    cancelTimer?.();
+    if (changeTimesMs.length > 0) {
+      const delaysMs = changeTimesMs
+        .filter((timeMs) => timeMs > nowMs)
+        .map((timeMs) => timeMs - nowMs);
+      const maxDelayMs = serverClock.isSynchronized() ? MAX_DELAY_MS : UNSYNCHRONIZED_MAX_DELAY_MS;
+      cancelTimer = platform.clock.startTimer(Math.min(...delaysMs, maxDelayMs), updateCards);
+    }
+  }
+
   function updateCards(): void {
     const nowMs = serverClock.getTimeMs();
     const cards = deriveRoleCards({
@@ -54,12 +72,7 @@ export function createRoleCardStore(options: RoleCardStoreOptions): RoleCardStor
       minActiveDurationMs: options.minActiveDurationMs,
       nowMs,
     });
-    const delayMs = getNextChangeDelayMs(cards, nowMs);
-    cancelTimer?.();
-    if (delayMs !== Infinity) {
-      // A timer's delay must fit in 32 bits.
-      cancelTimer = platform.clock.startTimer(Math.min(delayMs, MS_PER_DAY), updateCards);
-    }
+    scheduleUpdate(listChangeTimesMs(cards), nowMs);
     store.setState(cards);
   }
 

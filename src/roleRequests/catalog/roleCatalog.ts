@@ -25,7 +25,7 @@ export interface RoleCatalog {
   failureStore: ReadonlyStore<ReadFailuresByKind>;
   /** A failure leaves the cache as it was and goes to failureStore. */
   refreshLists(kind: RoleKind): Promise<void>;
-  /** Also discards the reads of kind that are in flight. */
+  /** Also discards the reads of kind that are in flight, and its finished requests. */
   clearLists(kind: RoleKind): void;
 }
 
@@ -99,6 +99,11 @@ export function createRoleCatalog(options: RoleCatalogOptions): RoleCatalog {
 
     clearLists(kind) {
       appliedReadIndexes[kind] = lastReadIndex;
+      for (const { localId, role } of tracker.store.getState().requests) {
+        if (role.target.kind === kind) {
+          tracker.releaseRequest(localId);
+        }
+      }
       listStore.setState((lists) => omit(lists, kind), true);
       failureStore.setState({ [kind]: undefined });
     },

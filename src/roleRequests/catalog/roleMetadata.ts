@@ -34,12 +34,20 @@ export function createRoleMetadataCache(
     scopeNames: {},
   });
   const limitConcurrency = pLimit(MAX_CONCURRENT_GROUP_READS);
-  const resolvedScopeIds = new Set<string | undefined>([undefined, '/']);
+  const resolvedScopeIds = new Set<string | undefined>();
+  const appliedReadIndexes = new Map<string, number>();
+  let lastReadIndex = 0;
 
-  async function storePolicies(read: Promise<PoliciesByKey>): Promise<void> {
+  /** Discards the result if a later read of the same scopeId has already been stored. */
+  async function storePolicies(scopeId: string, read: Promise<PoliciesByKey>): Promise<void> {
+    lastReadIndex += 1;
+    const readIndex = lastReadIndex;
     try {
       const policies = await read;
-      store.setState((state) => ({ policies: { ...state.policies, ...policies } }));
+      if (readIndex > (appliedReadIndexes.get(scopeId) ?? 0)) {
+        appliedReadIndexes.set(scopeId, readIndex);
+        store.setState((state) => ({ policies: { ...state.policies, ...policies } }));
+      }
     } catch (error) {
       requireDirectoryError(error);
     }
@@ -48,13 +56,17 @@ export function createRoleMetadataCache(
   return {
     store,
 
-    refreshDirectoryRolePolicies: () => storePolicies(directoryApi.listDirectoryRolePolicies()),
+    refreshDirectoryRolePolicies: () =>
+      storePolicies('/', directoryApi.listDirectoryRolePolicies()),
 
     async refreshGroupPolicies(targets) {
       const groupIds = targets.flatMap((target) => (target.kind === 'group' ? target.groupId : []));
       await Promise.all(
         uniq(groupIds).map((groupId) =>
-          storePolicies(limitConcurrency(() => directoryApi.listGroupPolicies(groupId))),
+          storePolicies(
+            groupId,
+            limitConcurrency(() => directoryApi.listGroupPolicies(groupId)),
+          ),
         ),
       );
     },
@@ -63,7 +75,10 @@ export function createRoleMetadataCache(
       const unresolvedTargets = uniqBy(
         targets.filter((target) => target.kind === 'directoryRole'),
         (target) => target.directoryScopeId,
-      ).filter((target) => !resolvedScopeIds.has(target.directoryScopeId));
+      ).filter(
+        ({ directoryScopeId = '/' }) =>
+          directoryScopeId !== '/' && !resolvedScopeIds.has(directoryScopeId),
+      );
       if (unresolvedTargets.length === 0) {
         return;
       }

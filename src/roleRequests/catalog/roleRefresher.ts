@@ -1,4 +1,3 @@
-import { isTransientFailure, type DirectoryFailure } from '../../directory/directoryError';
 import type { RoleKind, RoleTarget } from '../../directory/roles';
 import type { ReadonlyStore } from '../../lib/store';
 import { MS_PER_SECOND } from '../../lib/time';
@@ -6,7 +5,7 @@ import type { Platform } from '../../platform/platform';
 import { subscribeToForeground } from '../../platform/subscribeToForeground';
 import type { RoleCards } from '../cards/roleCards';
 import type { RequestTracker } from '../tracking/requestTracker';
-import { isPending } from '../tracking/storedRequest';
+import { needsPolling } from './needsPolling';
 import { createPoller } from './poller';
 import type { RoleCatalog } from './roleCatalog';
 import type { RoleMetadataCache } from './roleMetadata';
@@ -74,36 +73,41 @@ export function createRoleRefresher(options: RoleRefresherOptions): RoleRefreshe
     }
   }
 
-  function listFailures(): DirectoryFailure[] {
-    return getEnabledKinds().flatMap((kind) => catalog.failureStore.getState()[kind] ?? []);
+  function listPolledKinds(): RoleKind[] {
+    if (mode === 'paused' || lifecycle.getState() === 'background' || !networkMonitor.isOnline()) {
+      return [];
+    }
+    return getEnabledKinds().filter((kind) =>
+      needsPolling(kind, {
+        cards: cardStore.getState(),
+        requests: tracker.store.getState().requests,
+        failure: catalog.failureStore.getState()[kind],
+        isVisible: mode === 'visible',
+      }),
+    );
   }
 
-  function shouldPoll(): boolean {
-    if (mode === 'paused' || lifecycle.getState() === 'background' || !networkMonitor.isOnline()) {
-      return false;
-    }
-    const cards = cardStore.getState();
-    return (
-      tracker.store.getState().requests.some(({ progress }) => isPending(progress)) ||
-      cards.requests.some(({ state }) => state === 'unconfirmed') ||
-      cards.activated.some(({ state }) => state === 'expired') ||
-      (mode === 'visible' && listFailures().some(isTransientFailure))
-    );
+  /** Whatever made the lists fail probably made the policies fail too. */
+  function pollKind(kind: RoleKind): Promise<void> {
+    const hasFailed = catalog.failureStore.getState()[kind] !== undefined;
+    return hasFailed ? refreshWithMetadata(kind) : catalog.refreshLists(kind);
   }
 
   function getRetryAfterMs(): number {
-    const delaysInSeconds = listFailures().map((failure) =>
-      failure.code === 'throttled' ? failure.retryAfterSeconds : 0,
-    );
+    const delaysInSeconds = getEnabledKinds().map((kind) => {
+      const failure = catalog.failureStore.getState()[kind];
+      return failure?.code === 'throttled' ? failure.retryAfterSeconds : 0;
+    });
     return Math.max(0, ...delaysInSeconds) * MS_PER_SECOND;
   }
 
   const poller = createPoller({
     clock,
-    shouldPoll,
+    shouldPoll: () => listPolledKinds().length > 0,
     getMinDelayMs: getRetryAfterMs,
-    // Whatever made the lists fail probably made the policies fail too.
-    poll: () => (listFailures().some(isTransientFailure) ? refreshAll() : refreshLists()),
+    async poll() {
+      await Promise.all(listPolledKinds().map(pollKind));
+    },
   });
 
   const subscriptions = [

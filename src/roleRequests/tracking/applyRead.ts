@@ -19,7 +19,13 @@ function listRoleRequests(tracker: RequestTracker, roleKey: string): StoredReque
   return tracker.store.getState().requests.filter(({ role }) => role.key === roleKey);
 }
 
+/** Returns true when the service may know request under an ID that the app has not learnt. */
+function isUnidentified({ requestId, progress }: StoredRequest): boolean {
+  return requestId === undefined && !isFinal(progress);
+}
+
 function reconcilePendingRequests(tracker: RequestTracker, read: RoleRead): void {
+  const readLocalIds = new Set(read.histories.map(({ localId }) => localId));
   // Newest first, so that the result of a retry is attributed to the retry.
   for (const { localId, history } of [...read.histories].reverse()) {
     const request = tracker.store.getState().requests.find((stored) => stored.localId === localId);
@@ -28,8 +34,10 @@ function reconcilePendingRequests(tracker: RequestTracker, read: RoleRead): void
     }
     const roleKey = request.role.key;
     const otherRequests = listRoleRequests(tracker, roleKey).filter((other) => other !== request);
-    // A write in flight has no ID yet, so its traces cannot be told from this request's.
-    if (otherRequests.some(({ progress }) => progress.state === 'sending')) {
+    // A write that overlapped the read has no result yet, so its evidence looks like this one's.
+    if (
+      otherRequests.some((other) => !isFinal(other.progress) && !readLocalIds.has(other.localId))
+    ) {
       continue;
     }
     const update = reconcileRequest(
@@ -52,7 +60,7 @@ function trackExternalRequests(tracker: RequestTracker, { lists, openRequests }:
     const { id, role, action, status, createdTimeMs = nowMs, startTimeMs = 0 } = openRequest;
     const progress = interpretScheduleRequest(openRequest, { nowMs, effectiveTimeMs: nowMs });
     const mayBeTracked = listRoleRequests(tracker, role.key).some(
-      (stored) => stored.requestId === id || (!stored.requestId && !isFinal(stored.progress)),
+      (stored) => stored.requestId === id || isUnidentified(stored),
     );
     // After its start, a granted request is represented by its instance.
     const hasStarted = status === 'granted' && startTimeMs <= nowMs;
@@ -86,7 +94,7 @@ function releaseReplicatedRequests(tracker: RequestTracker, { kind, lists }: Rol
       progress.state === 'succeeded' &&
       roleRequests.findLast((stored) => stored.progress.state === 'succeeded') === request &&
       findActivatedInstance(lists.activeRoles, role.key) !== undefined;
-    // Unfinished requests need this one's ID to tell their own traces from its.
+    // Unfinished requests need this one's ID to exclude its evidence from their own.
     if (!isRunning && roleRequests.every((stored) => isFinal(stored.progress))) {
       tracker.releaseRequest(request.localId);
     }

@@ -1,7 +1,12 @@
-import maxBy from 'lodash/maxBy';
-import type { ActiveRole, ScheduleRequest } from '../../directory/roles';
+import type { ScheduleRequest } from '../../directory/roles';
 import { CLOCK_TOLERANCE_MS } from '../../directory/serverClock';
 import { interpretScheduleRequest } from './interpretScheduleRequest';
+import {
+  findMatch,
+  findNewInstance,
+  hasOtherListedActivation,
+  type RoleEvidence,
+} from './matchEvidence';
 import {
   isEarlierInstance,
   REPLICATION_LAG_MS,
@@ -13,29 +18,6 @@ import {
 
 export type PendingRequest = StoredRequest & { progress: PendingProgress };
 
-/** What one successful read says about one role. */
-export interface RoleEvidence {
-  readStartTimeMs: number;
-  /** The role's newest activated instance. */
-  instance: ActiveRole | undefined;
-  history: readonly ScheduleRequest[];
-  /** The role's other stored requests, whose results must not be taken for this one's. */
-  otherRequests: readonly StoredRequest[];
-}
-
-function findMatch(request: PendingRequest, evidence: RoleEvidence): ScheduleRequest | undefined {
-  if (request.requestId !== undefined) {
-    return evidence.history.find(({ id }) => id === request.requestId);
-  }
-  const candidates = evidence.history.filter(
-    ({ id, action, createdTimeMs = 0 }) =>
-      action === request.action &&
-      createdTimeMs >= request.notBeforeMs &&
-      !evidence.otherRequests.some(({ requestId }) => requestId === id),
-  );
-  return maxBy(candidates, ({ createdTimeMs }) => createdTimeMs);
-}
-
 function interpretMatch(match: ScheduleRequest, evidence: RoleEvidence): RequestUpdate {
   const { createdTimeMs = evidence.readStartTimeMs, completedTimeMs = 0 } = match;
   const progress = interpretScheduleRequest(match, {
@@ -46,23 +28,6 @@ function interpretMatch(match: ScheduleRequest, evidence: RoleEvidence): Request
         : evidence.readStartTimeMs,
   });
   return { progress, requestId: match.id };
-}
-
-function findNewInstance(request: PendingRequest, evidence: RoleEvidence): ActiveRole | undefined {
-  const { progress } = request;
-  const startTimeMs = evidence.instance?.startTimeMs ?? 0;
-  const scheduledStartMs = progress.state === 'open' ? (progress.startTimeMs ?? 0) : 0;
-  const belongsToOtherRequest = evidence.otherRequests.some(
-    (other) =>
-      other.action === 'activate' &&
-      other.progress.state === 'succeeded' &&
-      Math.abs((other.progress.startTimeMs ?? 0) - startTimeMs) <= CLOCK_TOLERANCE_MS,
-  );
-  const isNew =
-    !isEarlierInstance(request, startTimeMs) &&
-    startTimeMs >= scheduledStartMs - CLOCK_TOLERANCE_MS &&
-    !belongsToOtherRequest;
-  return isNew ? evidence.instance : undefined;
 }
 
 /** Keeps progress until its evidence has been missing for REPLICATION_LAG_MS, then concludes. */
@@ -94,6 +59,15 @@ function awaitInstance(
   return { ...reported, progress: awaitEvidence(provisioning, reported.progress, evidence) };
 }
 
+/** Returns true when match is not proof enough of the activation and its times. */
+function needsInstance(request: PendingRequest, match: ScheduleRequest): boolean {
+  const { hasApprovalStage, completedTimeMs = 0, startTimeMs = completedTimeMs } = match;
+  // A delayed request can keep its requested times, so only the instance has the real ones.
+  const wasDelayed = hasApprovalStage || completedTimeMs > startTimeMs + CLOCK_TOLERANCE_MS;
+  // A renewal's deactivation may still be in progress, and may end the new activation too.
+  return wasDelayed || request.origin === 'renewal';
+}
+
 function reconcileActivation(request: PendingRequest, evidence: RoleEvidence): RequestUpdate {
   const match = findMatch(request, evidence);
   const reported = match && interpretMatch(match, evidence);
@@ -102,23 +76,20 @@ function reconcileActivation(request: PendingRequest, evidence: RoleEvidence): R
     return reported;
   }
 
+  const isAccepted = reported !== undefined && reported.progress.state !== 'failed';
   const instance = findNewInstance(request, evidence);
-  if (instance) {
+  if (instance && (isAccepted || !hasOtherListedActivation(evidence))) {
     const { startTimeMs = evidence.readStartTimeMs, endTimeMs } = instance;
     return {
       progress: { state: 'succeeded', effectiveTimeMs: startTimeMs, startTimeMs, endTimeMs },
-      requestId: match?.id,
+      requestId: isAccepted ? reported.requestId : undefined,
     };
   }
-  if (!reported || reported.progress.state === 'failed') {
+  if (!match || !isAccepted) {
     const conclusion = reported?.progress ?? buildMissingFailure(request, evidence);
     return { progress: awaitEvidence(request.progress, conclusion, evidence) };
   }
-
-  // An approved request can keep its requested times, so only the instance has the real ones. A
-  // renewal's deactivation may still be in progress, so only the instance proves that it held.
-  const needsInstance = match.hasApprovalStage || request.origin === 'renewal';
-  return reported.progress.state === 'succeeded' && needsInstance
+  return reported.progress.state === 'succeeded' && needsInstance(request, match)
     ? awaitInstance(request, reported, evidence)
     : reported;
 }
@@ -137,7 +108,13 @@ function reconcileDeactivation(request: PendingRequest, evidence: RoleEvidence):
 }
 
 function reconcileCancellation(request: PendingRequest, evidence: RoleEvidence): RequestUpdate {
-  if (findMatch(request, evidence)?.status === 'cancelled') {
+  const wasCancelledByOther = evidence.otherRequests.some(
+    ({ action, requestId, progress }) =>
+      action === 'cancelRequest' &&
+      requestId === request.requestId &&
+      progress.state === 'succeeded',
+  );
+  if (findMatch(request, evidence)?.status === 'cancelled' && !wasCancelledByOther) {
     return { progress: { state: 'succeeded', effectiveTimeMs: evidence.readStartTimeMs } };
   }
   const conclusion = buildMissingFailure(request, evidence);

@@ -16,6 +16,7 @@ export interface RequestTracker {
   trackRequest(request: StoredRequest): void;
   /** Has no effect on a request that is already final. */
   updateRequest(localId: string, update: RequestUpdate): void;
+  /** Deletes the request. Has no effect until its final result is in the audit log. */
   releaseRequest(localId: string): void;
 }
 

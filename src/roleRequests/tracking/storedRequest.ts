@@ -63,3 +63,12 @@ export function isReplicated({ progress }: StoredRequest, readStartTimeMs: numbe
 export function isEarlierInstance(request: StoredRequest, startTimeMs = 0): boolean {
   return startTimeMs < request.notBeforeMs;
 }
+
+/** Returns true when request is the activation behind the instance that started at startTimeMs. */
+export function hasCreatedInstance({ progress }: StoredRequest, startTimeMs = 0): boolean {
+  return (
+    progress.state === 'succeeded' &&
+    progress.startTimeMs !== undefined &&
+    Math.abs(progress.startTimeMs - startTimeMs) <= CLOCK_TOLERANCE_MS
+  );
+}

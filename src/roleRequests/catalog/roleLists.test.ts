@@ -1,0 +1,34 @@
+import {
+  buildInstance,
+  EARLIER_INSTANCE,
+  END_TIME_MS,
+  ROLE,
+} from '../../../test/roleRequests/builders';
+import { normalizeRoleLists } from './roleLists';
+
+function normalizeRows(rows) {
+  return normalizeRoleLists({ eligibleRoles: [], activeRoles: [], readStartTimeMs: 0, ...rows });
+}
+
+test('a temporary direct and a permanent inherited eligibility merge as permanent and direct', () => {
+  const eligibleRoles = [
+    { role: ROLE, isInherited: false, eligibilityEndTimeMs: END_TIME_MS },
+    { role: ROLE, isInherited: true },
+  ];
+
+  expect(normalizeRows({ eligibleRoles }).eligibleRoles).toEqual([
+    { role: ROLE, isInherited: false },
+  ]);
+});
+
+test('keeps the newer of two activated instances', () => {
+  const activeRoles = [buildInstance(), EARLIER_INSTANCE];
+
+  expect(normalizeRows({ activeRoles }).activeRoles).toEqual([buildInstance()]);
+});
+
+test('keeps an assignment beside an activation of the same role', () => {
+  const activeRoles = [buildInstance(), buildInstance({ assignmentType: 'assigned' })];
+
+  expect(normalizeRows({ activeRoles }).activeRoles).toEqual(activeRoles);
+});
