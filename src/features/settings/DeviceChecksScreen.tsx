@@ -20,8 +20,7 @@ const SUMMARIES = {
   },
   warning: {
     icon: 'shieldErrorFilled',
-    message:
-      'Other software may be able to read your sign-in. Contact your security team before you activate a role.',
+    message: 'Other software may be able to read your sign-in. Contact your security team.',
   },
 } as const;
 
@@ -33,7 +32,7 @@ const PROTECTIONS = [
   {
     icon: 'certificateFilled',
     title: 'Network',
-    subtitle: 'Pinned to the roots that Microsoft uses',
+    subtitle: 'Refuses intercepted connections',
   },
 ] as const;
 

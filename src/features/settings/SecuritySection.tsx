@@ -35,7 +35,7 @@ export function SecuritySection(): ReactElement {
   return (
     <ListSection
       title="Security"
-      footer={isDemo ? 'The app lock and reminders are available once you sign in.' : undefined}
+      footer={isDemo ? 'Sign in to use the app lock and reminders.' : undefined}
     >
       {!isDemo && <LockSwitchRow />}
       {!isDemo && <LockTimeoutRow />}

@@ -42,7 +42,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             </ListSection>
           </>
         ) : (
-          <ListSection footer="Leaving clears the sample roles and anything you changed.">
+          <ListSection footer="Clears the sample roles and your changes.">
             <ListRow title="Leave demo" titleColor="brandText" onPress={sessionManager.exitDemo} />
           </ListSection>
         )}

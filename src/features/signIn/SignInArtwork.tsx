@@ -1,10 +1,10 @@
-import { useId, type ReactElement } from 'react';
+import { useId, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { AppMark, RADIUS, useTheme } from '../../ui';
 import { HERO_RING_OPACITY } from '../../ui/theme/brandColors';
 
-const RING_DIAMETERS = [186, 300, 440];
+const RING_DIAMETERS = [186, 300, 420];
 
 export function SignInGradient(): ReactElement {
   const { heroStart, heroEnd } = useTheme().colors;
@@ -24,9 +24,15 @@ export function SignInGradient(): ReactElement {
 
 export function RingedAppMark(): ReactElement {
   const backgroundColor = useTheme().colors.heroRing;
+  const [centerY, setCenterY] = useState(0);
+  // The scroll view would clip a larger ring with a straight edge under the status bar.
+  const diameters = RING_DIAMETERS.filter((diameter) => diameter / 2 <= centerY);
   return (
-    <View style={styles.mark}>
-      {RING_DIAMETERS.map((width) => (
+    <View
+      style={styles.mark}
+      onLayout={({ nativeEvent: { layout } }) => setCenterY(layout.y + layout.height / 2)}
+    >
+      {diameters.map((width) => (
         <View key={width} style={[styles.ring, { width, height: width, backgroundColor }]} />
       ))}
       <AppMark size={88} isInverted />

@@ -33,11 +33,14 @@ interface BrandInput {
   palette: Palette;
 }
 
+type ColorPredicate = (color: string) => boolean;
+
 export const HERO_RING_OPACITY = 0.035;
 
 /** The combined opacity where all three rings overlap, rounded up. */
 const MAX_RING_OPACITY = 0.11;
-const MIX_STEP = 0.04;
+const MIN_ACCENT_SATURATION = 15;
+const SEARCH_STEP = 0.02;
 
 export function mixColors(color: string, otherColor: string, otherRatio: number): string {
   return colord(color).mix(otherColor, otherRatio, 'rgb').toHex();
@@ -58,38 +61,45 @@ function isReadableOn(foreground: string, ...backgrounds: string[]): boolean {
   return backgrounds.every((background) => colord(foreground).isReadable(background));
 }
 
-/** Mixes as little of limitColor into color as satisfies predicate. */
-function mixUntil(
-  color: string,
-  limitColor: string,
-  predicate: (candidate: string) => boolean,
-): string {
-  for (let ratio = 0; ratio < 1; ratio += MIX_STEP) {
-    const candidate = mixColors(color, limitColor, ratio);
+/** Returns getColor for the lowest ratio from 0 to 1 that satisfies predicate. */
+function searchColor(getColor: (ratio: number) => string, predicate: ColorPredicate): string {
+  for (let ratio = 0; ratio < 1; ratio += SEARCH_STEP) {
+    const candidate = getColor(ratio);
     if (predicate(candidate)) {
       return candidate;
     }
   }
-  return limitColor;
+  return getColor(1);
+}
+
+/** Changes color as little as satisfies predicate, and keeps its hue and saturation. */
+function shiftLightness(
+  color: string,
+  direction: 'lighten' | 'darken',
+  predicate: ColorPredicate,
+): string {
+  return searchColor((ratio) => colord(color)[direction](ratio).toHex(), predicate);
 }
 
 function deriveHeroColors({ brandColor, isDark }: BrandInput): HeroColors {
   // The dark theme also draws heroStart behind Lock's white text.
-  const darkShade = colord({ ...colord(brandColor).toHsl(), l: 15 }).toHex();
   const heroStart = isDark
-    ? mixUntil(brandColor, darkShade, (color) => isReadableOn(WHITE, color))
+    ? shiftLightness(brandColor, 'darken', (color) => isReadableOn(WHITE, color))
     : brandColor;
   const onHero = selectLabelColor(heroStart);
-  const heroRing = mixUntil(onHero, heroStart, (color) =>
-    isReadableOn(onHero, mixColors(heroStart, color, MAX_RING_OPACITY)),
+  const heroRing = searchColor(
+    (ratio) => mixColors(onHero, heroStart, ratio),
+    (color) => isReadableOn(onHero, mixColors(heroStart, color, MAX_RING_OPACITY)),
   );
   return { heroStart, heroEnd: moveAwayFromLabel(heroStart, 0.48), heroRing, onHero };
 }
 
-function deriveBrandTint({ brandColor, isDark, palette: { neutrals } }: BrandInput): string {
+function deriveBrandTint({ brandColor, isDark, palette }: BrandInput): string {
   const { h, s } = colord(brandColor).toHsl();
   const tint = colord({ h, s: s * (isDark ? 0.75 : 0.9), l: isDark ? 17 : 95.5 }).toHex();
-  return mixUntil(tint, neutrals.surface, (color) => isReadableOn(neutrals.textSecondary, color));
+  return shiftLightness(tint, isDark ? 'darken' : 'lighten', (color) =>
+    isReadableOn(palette.neutrals.textSecondary, color),
+  );
 }
 
 export function deriveBrandColors(input: BrandInput): BrandColors {
@@ -98,7 +108,10 @@ export function deriveBrandColors(input: BrandInput): BrandColors {
   const { danger, warning } = palette.statuses;
   const brandTint = deriveBrandTint(input);
   const noticeFills = [brandTint, danger.background, warning.background];
-  const brandText = mixUntil(accentColor, isDark ? WHITE : BLACK, (color) =>
+  // A grey link or button would look disabled.
+  const isGrey = colord(accentColor).toHsl().s < MIN_ACCENT_SATURATION;
+  const initialColor = isGrey ? palette.neutrals.text : accentColor;
+  const brandText = shiftLightness(initialColor, isDark ? 'lighten' : 'darken', (color) =>
     isReadableOn(color, canvas, surface, surfacePressed, ...noticeFills),
   );
   // A fill that is too pale to stand out from the surface gives way to the readable variant.
