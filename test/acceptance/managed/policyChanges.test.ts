@@ -1,8 +1,8 @@
 import { SAMPLE_CLIENT_ID, SAMPLE_DOMAIN } from '../../../dev/fakeTenant/sampleTenant';
+import { createFakePlatform } from '../../../dev/platform/createFakePlatform';
 import { buildTenantConfig } from '../../../dev/prepareInstallation';
-import { MS_PER_MINUTE } from '../../../src/lib/time';
+import { createServices } from '../../../src/app/createServices';
 import { createTestEnvironment } from '../../testEnvironment';
-import { advanceTime } from '../../userActions';
 import { MANAGED_IDS, pushManagedConfig } from './managedDevice';
 
 const OTHER_DOMAIN = 'fabrikam.example';
@@ -14,13 +14,11 @@ async function createEnvironment(managedConfig, domains = [SAMPLE_DOMAIN]) {
   const environment = await createTestEnvironment({ tenants, deviceState: { managedConfig } });
   const { sessionManager } = environment.services;
   const listOrganisations = () =>
-    sessionManager.store
-      .getState()
-      .sessions.map(({ organisation, status }) => ({
-        ...organisation,
-        ...organisation.config,
-        status,
-      }));
+    sessionManager.store.getState().sessions.map(({ organisation, status }) => ({
+      ...organisation,
+      ...organisation.config,
+      status,
+    }));
   return { ...environment, sessionManager, listOrganisations };
 }
 
@@ -175,10 +173,10 @@ describe('with several organisations', () => {
     expect(listOrganisations()[0]).toMatchObject({ tenantId: OTHER_DOMAIN, status: 'signedOut' });
   });
 
-  test('the arrival of LockLogin does not release the app lock', async () => {
-    const { device, services } = await createEnvironment({}, domains);
+  test('the arrival of LockLogin does not release the cold-start lock', async () => {
+    const { device } = await createEnvironment({}, domains);
     device.setState({ promptResult: 'cancel' });
-    await advanceTime(6 * MS_PER_MINUTE);
+    const services = await createServices(createFakePlatform(device));
 
     await pushManagedConfig(device, lockedConfig);
 
