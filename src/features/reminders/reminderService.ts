@@ -47,7 +47,7 @@ const getDeactivationTimeStore = memoizeByOwner(({ storage }: AccountServices) =
 export function createReminderService({ platform, sessionManager }: CoreServices): ReminderService {
   const { clock, lifecycle, notificationScheduler } = platform;
   const permissionStore = createStore<{ permission?: NotificationPermission }>(() => ({}));
-  const applyNotifications = createNotificationSync(platform);
+  let applyNotifications = createNotificationSync(platform);
   const enqueueSync = createTaskQueue();
   let queuedSync: Promise<void> | undefined;
 
@@ -99,7 +99,11 @@ export function createReminderService({ platform, sessionManager }: CoreServices
   const refreshPermission = (): void => void storePermission(notificationScheduler.getPermission());
 
   subscribeToAllCards(sessionManager.store, () => void syncNotifications());
-  subscribeToForeground(lifecycle, refreshPermission);
+  subscribeToForeground(lifecycle, () => {
+    // A trigger is stored as a local time, which a time zone change shifts. A new sync resets all.
+    applyNotifications = createNotificationSync(platform);
+    refreshPermission();
+  });
   refreshPermission();
 
   return {

@@ -1,7 +1,9 @@
+import type { RequestFailure } from '../../../roleRequests/requestFailure';
 import type { ActivationResult } from '../../../roleRequests/writing/activationResults';
 import type { Toast } from '../../../ui';
 import { formatCount } from '../../../ui/format';
 import { describeRequestFailure } from '../../errors/describeRequestFailure';
+import type { ErrorText } from '../../errors/errorText';
 import type { RoleStatus } from '../../roleDisplay/RoleStatusList';
 
 const OPEN_LABELS = {
@@ -12,7 +14,15 @@ const OPEN_LABELS = {
 
 const PROPAGATION_MESSAGE = 'Other services can take a few minutes, or a new sign-in, to catch up.';
 
-export function describeActivationResult({ progress }: ActivationResult): RoleStatus {
+const STOPPED_RENEWAL_MESSAGE = 'Renewing could have cost you the role, so nothing was sent.';
+
+/** For the failures of the checks that come before a renewal's deactivation. */
+const RENEWAL_TEXTS: Partial<Record<RequestFailure['code'], ErrorText>> = {
+  invalidDetails: { title: 'The role’s policy has changed', message: STOPPED_RENEWAL_MESSAGE },
+  notEligible: { title: 'Your eligibility has changed', message: STOPPED_RENEWAL_MESSAGE },
+};
+
+export function describeActivationResult({ isRenewal, progress }: ActivationResult): RoleStatus {
   switch (progress.state) {
     case 'sending':
       return { mark: 'busy', label: 'Sending' };
@@ -23,7 +33,8 @@ export function describeActivationResult({ progress }: ActivationResult): RoleSt
     case 'unconfirmed':
       return { mark: 'unknown', label: describeRequestFailure(progress.failure).title };
     case 'failed': {
-      const { title, message, details } = describeRequestFailure(progress.failure);
+      const renewalText = isRenewal ? RENEWAL_TEXTS[progress.failure.code] : undefined;
+      const { title, message, details } = renewalText ?? describeRequestFailure(progress.failure);
       return { mark: 'failure', label: title, message, details };
     }
   }
