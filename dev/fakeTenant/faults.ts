@@ -4,6 +4,8 @@ export interface Fault {
   /** Matched against the decoded URL. */
   urlIncludes?: string;
   bodyIncludes?: string;
+  /** Matches only the Graph requests whose bearer token this tenant issued. */
+  tokenDomain?: string;
   /** How many requests are affected. Defaults to all of them. */
   count?: number;
   /** The tenant carries out the request before the fault strikes. */
@@ -27,9 +29,16 @@ export interface LoggedRequest {
 /** Returns the first fault that matches request, and counts it as used. */
 export function takeFault(faults: readonly Fault[], request: LoggedRequest): Fault | undefined {
   const fault = faults.find(
-    ({ method = request.method, urlIncludes = '', bodyIncludes = '', count = Infinity }) =>
+    ({
+      method = request.method,
+      urlIncludes = '',
+      bodyIncludes = '',
+      tokenDomain = request.tokenDomain,
+      count = Infinity,
+    }) =>
       count > 0 &&
       method === request.method &&
+      tokenDomain === request.tokenDomain &&
       request.url.includes(urlIncludes) &&
       request.body.includes(bodyIncludes),
   );

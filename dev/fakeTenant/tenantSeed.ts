@@ -27,6 +27,8 @@ export interface RoleSeed {
 export interface UserSeed {
   displayName: string;
   userPrincipalName: string;
+  /** Makes the user a guest, whom the tenant with this domain authenticates. */
+  homeDomain?: string;
 }
 
 export interface OAuthError {

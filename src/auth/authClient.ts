@@ -8,6 +8,8 @@ export interface Account {
   principalId: string;
   displayName: string;
   userPrincipalName: string;
+  /** True when another tenant authenticates the user. */
+  isGuest?: boolean;
 }
 
 export interface SignInOptions {

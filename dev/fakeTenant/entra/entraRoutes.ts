@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { Hono } from 'hono';
 import { REGISTERED_REDIRECT_URI } from '../sampleTenant';
-import type { Tenant } from '../tenant';
+import { deriveGuid, type Tenant } from '../tenant';
 import { issueSecret, type Grant, type GrantRegistry } from './grants';
 import {
   buildErrorFields,
@@ -19,6 +19,8 @@ const ACCESS_TOKEN_LIFETIME_SECONDS = 3600;
 function encodeIdToken({ tenant, user, clientId }: Grant): string {
   const payload = {
     aud: clientId,
+    iss: `https://${tenant.loginHost}/${tenant.id}/v2.0`,
+    idp: user.homeDomain && `https://sts.windows.net/${deriveGuid(user.homeDomain)}/`,
     tid: tenant.id,
     oid: user.id,
     name: user.displayName,

@@ -4,7 +4,7 @@ import type { Platform } from '../../platform/platform';
 import type { Account, AuthClient, SignInOptions } from '../authClient';
 import { AuthError, toAuthFailure, type AuthFailure } from '../authError';
 import type { AccountTokens, TokenStore } from '../tokenStore';
-import { buildClaimsParameter } from './claimsParameter';
+import { buildClaimsParameter, EMPTY_CLAIMS } from './claimsParameter';
 import { parseIdToken } from './parseIdToken';
 import { buildScopeParameter } from './registration';
 import { requestAuthorizationCode } from './requestAuthorizationCode';
@@ -17,6 +17,20 @@ function findAccountFailure(account: Account, options: SignInOptions): AuthFailu
   return expectedAccount && expectedAccount.key !== account.key
     ? { code: 'wrongAccount', expectedUserPrincipalName: expectedAccount.userPrincipalName }
     : validateAccount?.(account);
+}
+
+/**
+ * Forgetting a refusal makes the next silent call ask again, which finds a consent granted since.
+ * After a claims challenge it is kept, because that call would replace the token with the claims.
+ */
+function selectGroupConsent(
+  previousConsent: AccountTokens['groupConsent'],
+  { claims = EMPTY_CLAIMS, requestsGroupScopes }: SignInOptions,
+): AccountTokens['groupConsent'] {
+  if (requestsGroupScopes) {
+    return 'granted';
+  }
+  return previousConsent === 'refused' && claims === EMPTY_CLAIMS ? undefined : previousConsent;
 }
 
 export function createEntraAuthClient(
@@ -71,20 +85,27 @@ export function createEntraAuthClient(
 
   async function refreshTokens(account: Account, includesGroups: boolean): Promise<AccountTokens> {
     const previousTokens = requireTokens(account);
-    const tokens = await redeemRefreshToken(previousTokens.refreshToken, includesGroups);
-    // A sign-out or an interactive sign-in during the request takes precedence.
-    if (requireTokens(account) === previousTokens) {
-      tokenStore.setTokens(account.key, tokens);
+    // A sign-out or an interactive sign-in during the request supersedes its result or failure.
+    const isSuperseded = (): boolean => tokenStore.getTokens(account.key) !== previousTokens;
+    try {
+      const tokens = await redeemRefreshToken(previousTokens.refreshToken, includesGroups);
+      if (!isSuperseded()) {
+        tokenStore.setTokens(account.key, tokens);
+      }
+    } catch (error) {
+      if (!isSuperseded()) {
+        throw error;
+      }
     }
     return requireTokens(account);
   }
 
   return {
     async signIn(options) {
-      const { expectedAccount, requestsGroupScopes } = options;
+      const { expectedAccount } = options;
       const config = getConfig();
       const previousTokens = expectedAccount && requireTokens(expectedAccount);
-      const groupConsent = requestsGroupScopes ? 'granted' : previousTokens?.groupConsent;
+      const groupConsent = selectGroupConsent(previousTokens?.groupConsent, options);
       const scope = buildScopeParameter(config, groupConsent === 'granted');
       const claims = buildClaimsParameter(options.claims);
       const loginHint = expectedAccount?.userPrincipalName ?? options.loginHint;

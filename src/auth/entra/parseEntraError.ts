@@ -3,6 +3,8 @@ import type { AuthFailure, AuthFailureCode } from '../authError';
 export interface EntraErrorFields {
   error: string;
   error_description?: string;
+  /** `cancel` when the user presses Back or Cancel on Microsoft's page. */
+  error_subcode?: string;
   correlation_id?: string;
 }
 
@@ -26,12 +28,13 @@ const AADSTS_NUMBERS_BY_CODE: readonly (readonly [AuthFailureCode, readonly numb
   ['conditionalAccess', [50097, 53000, 53001, 53002, 53003, 530003]],
 ];
 
-function classifyError(oauthError: string, aadstsNumber: number): AuthFailureCode {
-  if (TRANSIENT_OAUTH_ERRORS.includes(oauthError)) {
+function classifyError(fields: EntraErrorFields, aadstsNumber: number): AuthFailureCode {
+  if (TRANSIENT_OAUTH_ERRORS.includes(fields.error)) {
     return 'serviceUnavailable';
   }
   const match = AADSTS_NUMBERS_BY_CODE.find(([, numbers]) => numbers.includes(aadstsNumber));
-  return match?.[0] ?? CODES_BY_OAUTH_ERROR.get(oauthError) ?? 'rejected';
+  const defaultCode = fields.error_subcode === 'cancel' ? 'cancelled' : 'rejected';
+  return match?.[0] ?? CODES_BY_OAUTH_ERROR.get(fields.error) ?? defaultCode;
 }
 
 /** Reads the error fields of an authorize callback or of a token response. */
@@ -44,7 +47,7 @@ export function parseEntraError(fields: EntraErrorFields): AuthFailure {
     .trim();
 
   return {
-    code: classifyError(fields.error, Number(aadstsNumber)),
+    code: classifyError(fields, Number(aadstsNumber)),
     serviceMessage: serviceMessage === '' ? undefined : serviceMessage,
     serviceCode: aadstsNumber === undefined ? fields.error : `AADSTS${aadstsNumber}`,
     correlationId: fields.correlation_id ?? /Correlation ID: (\S+)/.exec(description)?.[1],

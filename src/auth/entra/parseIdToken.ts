@@ -10,6 +10,9 @@ interface IdTokenClaims {
   oid: string;
   preferred_username: string;
   name?: string;
+  iss?: string;
+  /** Absent, or equal to iss, for a member of the tenant. */
+  idp?: string;
 }
 
 const ID_TOKEN_SCHEMA = Joi.object<IdTokenClaims>({
@@ -18,6 +21,8 @@ const ID_TOKEN_SCHEMA = Joi.object<IdTokenClaims>({
   oid: Joi.string().lowercase().required(),
   preferred_username: Joi.string().required(),
   name: Joi.string().empty(''),
+  iss: Joi.string(),
+  idp: Joi.string(),
 }).unknown();
 
 function decodeClaims(idToken: string): IdTokenClaims {
@@ -47,5 +52,6 @@ export function parseIdToken(idToken: string, config: TenantConfig): Account {
     principalId: claims.oid,
     displayName: claims.name ?? claims.preferred_username,
     userPrincipalName: claims.preferred_username,
+    isGuest: claims.idp !== undefined && claims.idp !== claims.iss,
   };
 }

@@ -19,7 +19,7 @@ const RANDOM_VALUE_BYTES = 32;
 
 function parseCallbackUrl(callbackUrl: string, redirectUri: string, expectedState: string): string {
   const { url, query } = queryString.parseUrl(callbackUrl);
-  const { code, error, error_description: description, state } = query;
+  const { code, error, state } = query;
   // Entra appends a slash to a redirect URI that has no path. Schemes are case-insensitive.
   const isExpectedUri = url.replace(/\/$/, '').toLowerCase() === redirectUri.toLowerCase();
 
@@ -27,7 +27,13 @@ function parseCallbackUrl(callbackUrl: string, redirectUri: string, expectedStat
     throw new AuthError({ code: 'malformedResponse' });
   }
   if (typeof error === 'string') {
-    throw new AuthError(parseEntraError({ error, error_description: String(description ?? '') }));
+    throw new AuthError(
+      parseEntraError({
+        error,
+        error_description: query.error_description?.toString(),
+        error_subcode: query.error_subcode?.toString(),
+      }),
+    );
   }
   if (typeof code !== 'string') {
     throw new AuthError({ code: 'malformedResponse' });

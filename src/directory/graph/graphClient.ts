@@ -83,32 +83,36 @@ export function createGraphClient(options: GraphClientOptions): GraphClient {
     }
   }
 
-  /** Repeats a throttled request for as long as the deadline allows. */
+  /** Repeats a throttled request for as long as the deadline allows. Returns the last attempt. */
   async function sendWithBackoff(
     request: GraphRequest,
-    accessToken: string,
     deadlineMs: number,
-  ): Promise<HttpResponse> {
-    let response = await sendAttempt(request, accessToken, deadlineMs);
-    for (let retryIndex = 0; isRetryable(request, response); retryIndex += 1) {
+    rejectedToken?: string,
+  ): Promise<{ response: HttpResponse; accessToken: string }> {
+    for (let retryIndex = 0; ; retryIndex += 1) {
+      // The token is requested for each attempt, so that nothing is sent after a sign-out.
+      const accessToken = await getAccessToken(rejectedToken);
+      const response = await sendAttempt(request, accessToken, deadlineMs);
       const delayMs = (parseRetryAfterSeconds(response) ?? 2 ** retryIndex) * MS_PER_SECOND;
-      if (clock.getMonotonicTimeMs() + delayMs + MIN_ATTEMPT_MS > deadlineMs) {
-        break;
+      const fitsDeadline = clock.getMonotonicTimeMs() + delayMs + MIN_ATTEMPT_MS <= deadlineMs;
+      if (!isRetryable(request, response) || !fitsDeadline) {
+        return { response, accessToken };
       }
       await waitForDelay(clock, delayMs);
-      // The token is requested again, so that nothing is sent after a sign-out.
-      response = await sendAttempt(request, await getAccessToken(), deadlineMs);
+    }
+  }
+
+  async function sendWithTokenRefresh(request: GraphRequest): Promise<HttpResponse> {
+    const deadlineMs = clock.getMonotonicTimeMs() + REQUEST_TIMEOUT_MS;
+    const { response, accessToken } = await sendWithBackoff(request, deadlineMs);
+    if (response.status === 401 && parseGraphFailure(response).code === 'signInRequired') {
+      return (await sendWithBackoff(request, deadlineMs, accessToken)).response;
     }
     return response;
   }
 
   async function sendRequest(request: GraphRequest): Promise<unknown> {
-    const deadlineMs = clock.getMonotonicTimeMs() + REQUEST_TIMEOUT_MS;
-    const accessToken = await getAccessToken();
-    let response = await sendWithBackoff(request, accessToken, deadlineMs);
-    if (response.status === 401 && parseGraphFailure(response).code === 'signInRequired') {
-      response = await sendWithBackoff(request, await getAccessToken(accessToken), deadlineMs);
-    }
+    const response = await sendWithTokenRefresh(request);
     if (response.status >= 200 && response.status < 300) {
       return parseJson(response.body);
     }

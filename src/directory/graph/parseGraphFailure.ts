@@ -27,13 +27,13 @@ function findText(source: unknown, paths: readonly string[]): string | undefined
   return paths.map((path): unknown => get(source, path)).find((value) => typeof value === 'string');
 }
 
-/** PIM nests some errors as JSON text in the message of an `UnknownError`, in either casing. */
+/** PIM's own errors, in either casing, come bare or as JSON text inside an `UnknownError`. */
 function parseServiceError(body: unknown): ServiceError {
   const outerMessage = findText(body, ['error.message']) ?? '';
-  const nestedError = parseJson(outerMessage);
+  const pimError = parseJson(outerMessage) ?? body;
   return {
-    code: findText(nestedError, ['errorCode', 'ErrorCode']) ?? findText(body, ['error.code']) ?? '',
-    message: findText(nestedError, ['message', 'Message']) ?? outerMessage,
+    code: findText(pimError, ['errorCode', 'ErrorCode']) ?? findText(body, ['error.code']) ?? '',
+    message: findText(pimError, ['message', 'Message']) ?? outerMessage,
   };
 }
 
@@ -48,7 +48,7 @@ function decodeHeaderClaims(challengeHeader: string): string | undefined {
 
 /** Claims arrive as base64 in WWW-Authenticate, or percent-encoded in the error message. */
 function findClaims({ headers }: HttpResponse, message: string): string | undefined {
-  const claimsParameter = /claims=.*/.exec(message)?.[0] ?? '';
+  const claimsParameter = /claims=.*(%7D|\})/i.exec(message)?.[0] ?? '';
   const claimsText =
     decodeHeaderClaims(headers['www-authenticate'] ?? '') ??
     String(queryString.parse(claimsParameter).claims);
