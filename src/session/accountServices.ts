@@ -1,4 +1,5 @@
 import type { Account, SignInOptions } from '../auth/authClient';
+import { AuthError } from '../auth/authError';
 import type { ServerClock } from '../directory/serverClock';
 import type { ReadonlyStore } from '../lib/store';
 import type { NetworkMonitor } from '../platform/device';
@@ -49,6 +50,22 @@ export function createAccountServices(options: AccountServicesOptions): AccountS
     signInWithClaims: (claims) => signInAgain({ claims }),
   });
 
+  function disableGroups(): void {
+    groupSettingStore.setState({ areGroupsEnabled: false });
+    roleServices.catalog.clearLists('group');
+  }
+
+  async function enableGroups(): Promise<void> {
+    await signInAgain({ requestsGroupScopes: true });
+    groupSettingStore.setState({ areGroupsEnabled: true });
+    await roleServices.refresher.refreshAll();
+    // A sign-in for `.default` succeeds without the group permissions, so only a read reveals it.
+    if (roleServices.catalog.failureStore.getState().group?.code === 'missingConsent') {
+      disableGroups();
+      throw new AuthError({ code: 'missingConsent' });
+    }
+  }
+
   return {
     ...roleServices,
     account,
@@ -61,12 +78,9 @@ export function createAccountServices(options: AccountServicesOptions): AccountS
 
     async setGroupsEnabled(areGroupsEnabled) {
       if (areGroupsEnabled) {
-        await signInAgain({ requestsGroupScopes: true });
-        groupSettingStore.setState({ areGroupsEnabled });
-        await roleServices.refresher.refreshAll();
+        await enableGroups();
       } else {
-        groupSettingStore.setState({ areGroupsEnabled });
-        roleServices.catalog.clearLists('group');
+        disableGroups();
       }
     },
   };

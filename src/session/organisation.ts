@@ -1,5 +1,6 @@
 import type { Account } from '../auth/authClient';
 import { isGuid, type TenantConfig } from '../config/tenantConfig';
+import { shortenId } from '../directory/roles';
 
 /** One app registration, and the account that is signed in to it. */
 export interface Organisation {
@@ -15,9 +16,17 @@ export interface Organisation {
   accountKeys: readonly string[];
 }
 
-export function getOrganisationName({ name, config, account }: Organisation): string {
-  const accountDomain = account?.userPrincipalName.split('@')[1];
-  return name ?? (isGuid(config.tenantId) ? accountDomain : undefined) ?? config.tenantId;
+function getDefaultName({ config: { tenantId }, account }: Organisation): string {
+  if (!isGuid(tenantId) || !account) {
+    return tenantId;
+  }
+  // A guest's domain names their home tenant, and so is the same for every customer.
+  const domain = account.isGuest ? undefined : account.userPrincipalName.split('@')[1];
+  return domain ?? `Tenant ${shortenId(tenantId)}`;
+}
+
+export function getOrganisationName(organisation: Organisation): string {
+  return organisation.name ?? getDefaultName(organisation);
 }
 
 /** A tenant can be named by its GUID or by a domain. The account tells the GUID. */

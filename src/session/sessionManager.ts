@@ -1,7 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { Account } from '../auth/authClient';
-import type { AuthFailure } from '../auth/authError';
-import type { StepUpResult, VerifyUser } from '../auth/stepUp';
+import type { VerifyUser } from '../auth/stepUp';
 import type { ManagedPolicy } from '../config/managedPolicy';
 import type { TenantConfig } from '../config/tenantConfig';
 import type { ReadonlyStore } from '../lib/store';
@@ -12,15 +10,13 @@ import {
   getProvisionedConfig,
 } from './applyManagedPolicy';
 import { createDemoSession } from './demoSession';
+import { findAccountConflict } from './findAccountConflict';
 import { canRemoveOrganisation, findLoginLockFailure, isSignInBlocked } from './managedRules';
-import { isSameRegistration, type Organisation } from './organisation';
-import {
-  createSessionController,
-  type SessionController,
-  type SessionDependencies,
-} from './sessionController';
+import { isSameRegistration } from './organisation';
+import { openOrganisationRegistry } from './organisationRegistry';
+import { createSessionController, type SessionDependencies } from './sessionController';
 import { listTenantAccounts, selectCurrentAccount, type SessionState } from './sessionState';
-import { getAccountKeyPrefix } from './tenantAccount';
+import { createUserVerification } from './userVerification';
 
 /** Owns the organisations and their sessions. A call that the managed policy forbids is ignored. */
 export interface SessionManager {
@@ -34,10 +30,7 @@ export interface SessionManager {
   switchOrganisation(organisationId: string): void;
   signIn(organisationId: string): void;
   signOut(organisationId: string): void;
-  /**
-   * Serves the lock and every step-up. After a cold start, its prompt also reads the tokens. When
-   * iOS has deleted the keychain item, it signs every account out.
-   */
+  /** Serves the lock and every step-up. */
   verifyUser: VerifyUser;
   enterDemo(): void;
   exitDemo(): void;
@@ -50,116 +43,73 @@ interface SessionManagerOptions extends Pick<
   managedPolicyStore: ReadonlyStore<ManagedPolicy>;
 }
 
-interface StoredOrganisations {
-  organisations?: readonly Organisation[];
-  currentId?: string;
+function updateRefreshModes(state: SessionState): void {
+  const currentAccount = selectCurrentAccount(state);
+  state.demoSession?.accountServices.refresher.setMode('visible');
+  for (const { status, accountServices } of state.sessions) {
+    const signedInMode = accountServices === currentAccount ? 'visible' : 'hidden';
+    accountServices?.refresher.setMode(status === 'signedIn' ? signedInMode : 'paused');
+  }
 }
 
-const ORGANISATIONS_KEY = 'organisations';
-
 export function createSessionManager(options: SessionManagerOptions): SessionManager {
-  const { platform, storage, stepUp, tokenStore, managedPolicyStore } = options;
+  const { platform, storage, tokenStore, managedPolicyStore } = options;
   const getPolicy = managedPolicyStore.getState;
   const store = createStore<SessionState>(() => ({ sessions: [] }));
-  const controllersById = new Map<string, SessionController>();
-  const stored = (storage.readValue(ORGANISATIONS_KEY) ?? {}) as StoredOrganisations;
-  let currentId = stored.currentId;
-
+  const verifyUser = createUserVerification(options, () => listControllers());
   const dependencies: SessionDependencies = {
     ...options,
     writePath: createWritePath(verifyUser, platform.haptics),
     getLoginHint: ({ isManaged, account }) =>
       account?.userPrincipalName ?? (isManaged ? getPolicy().loginHint : undefined),
-    validateAccount,
+    validateAccount: ({ id }, account) =>
+      findAccountConflict(listSessions(), id, account) ??
+      findLoginLockFailure(getPolicy(), account),
     onChange: publishSessions,
   };
-
-  function validateAccount({ id }: Organisation, account: Account): AuthFailure | undefined {
-    const isDuplicate = store
-      .getState()
-      .sessions.some(
-        ({ organisation }) => organisation.id !== id && organisation.account?.key === account.key,
-      );
-    return isDuplicate ? { code: 'duplicateAccount' } : findLoginLockFailure(getPolicy(), account);
-  }
+  const registry = openOrganisationRegistry(storage, (organisation) =>
+    createSessionController(organisation, dependencies),
+  );
+  const { getController, listControllers, listSessions } = registry;
 
   function publishSessions(): void {
-    const allSessions = [...controllersById.values()].map((controller) => controller.getSession());
+    registry.saveOrganisations();
+    const allSessions = listSessions();
+    // Tokens that no account owns are never unlocked, and would block saving new ones.
+    if (tokenStore.isLocked() && allSessions.every(({ organisation }) => !organisation.account)) {
+      tokenStore.deleteAllTokens();
+    }
+
     // LockLogin hides the other organisations. They return if the key is withdrawn.
     const sessions = allSessions.filter(
       ({ organisation }) => organisation.isManaged || !getPolicy().isLoginLocked,
     );
+    const currentId = registry.getCurrentId();
     const currentSession =
       sessions.find(({ organisation }) => organisation.id === currentId) ?? sessions[0];
-    const organisations = allSessions.map(({ organisation }) => organisation);
-    storage.writeValue(ORGANISATIONS_KEY, { organisations, currentId });
-
-    // Tokens that no account owns are never unlocked, and would block saving new ones.
-    if (tokenStore.isLocked() && organisations.every(({ account }) => !account)) {
-      tokenStore.deleteAllTokens();
-    }
     store.setState({ sessions, currentSession });
-  }
-
-  function updateRefreshModes(state: SessionState): void {
-    const currentAccount = selectCurrentAccount(state);
-    state.demoSession?.accountServices.refresher.setMode('visible');
-    for (const { status, accountServices } of state.sessions) {
-      const signedInMode = accountServices === currentAccount ? 'visible' : 'hidden';
-      accountServices?.refresher.setMode(status === 'signedIn' ? signedInMode : 'paused');
-    }
-  }
-
-  function addController(organisation: Organisation): void {
-    controllersById.set(organisation.id, createSessionController(organisation, dependencies));
   }
 
   function createOrganisation(config: TenantConfig): string {
     const id = platform.cryptoProvider.createUuid();
-    addController({ id, config, isManaged: false, accountKeys: [] });
+    registry.addOrganisation({ id, config, isManaged: false, accountKeys: [] });
     return id;
   }
 
   function enforcePolicy(): void {
     const provisionedConfig = getProvisionedConfig(getPolicy());
-    if (provisionedConfig && !findManagedController([...controllersById.values()], getPolicy())) {
+    if (provisionedConfig && !findManagedController(listControllers(), getPolicy())) {
       createOrganisation(provisionedConfig);
     }
-    applyManagedPolicy([...controllersById.values()], getPolicy());
+    applyManagedPolicy(listControllers(), getPolicy());
     publishSessions();
   }
 
-  async function unlockTokens(promptReason: string): Promise<StepUpResult> {
-    const accountKeys = listTenantAccounts(store.getState()).map(({ account }) => account.key);
-    const result = await tokenStore.unlock(promptReason, accountKeys);
-    if (result === 'passed') {
-      controllersById.forEach((controller) => controller.restoreTokens());
-    }
-    return result;
-  }
-
-  async function verifyUser(promptReason: string): Promise<StepUpResult> {
-    const result = await (tokenStore.isLocked() ? unlockTokens : stepUp.verifyUser)(promptReason);
-    if (result === 'itemMissing') {
-      controllersById.forEach((controller) => controller.signOut('credentialsRemoved'));
-    }
-    return result;
-  }
-
-  function getController(organisationId: string): SessionController {
-    const controller = controllersById.get(organisationId);
-    if (!controller) {
-      throw new RangeError(`Unknown organisation: organisationId=${organisationId}`);
-    }
-    return controller;
-  }
-
-  stored.organisations?.forEach(addController);
   store.subscribe(updateRefreshModes);
   managedPolicyStore.subscribe(enforcePolicy);
   enforcePolicy();
   if (!tokenStore.isLocked() && listTenantAccounts(store.getState()).length > 0) {
-    controllersById.forEach((controller) => controller.signOut('credentialsRemoved'));
+    listControllers().forEach((controller) => controller.signOut('credentialsRemoved'));
   }
 
   return {
@@ -167,8 +117,8 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     verifyUser,
 
     addOrganisation(config) {
-      if (controllersById.size === 0 || !getPolicy().isLoginLocked) {
-        currentId = createOrganisation(config);
+      if (listControllers().length === 0 || !getPolicy().isLoginLocked) {
+        registry.setCurrentId(createOrganisation(config));
         enforcePolicy();
       }
     },
@@ -186,22 +136,14 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
       getController(organisationId).updateOrganisation({ name }),
 
     removeOrganisation(organisationId) {
-      const controller = getController(organisationId);
-      const { organisation } = controller.getSession();
-      if (!canRemoveOrganisation(getPolicy(), organisation)) {
-        return;
+      const { organisation } = getController(organisationId).getSession();
+      if (canRemoveOrganisation(getPolicy(), organisation)) {
+        registry.removeOrganisation(organisationId);
       }
-      controllersById.delete(organisationId);
-      controller.signOut('user');
-      const { sessions } = store.getState();
-      const keysInUse = sessions.flatMap((session) => session.organisation.accountKeys);
-      organisation.accountKeys
-        .filter((accountKey) => !keysInUse.includes(accountKey))
-        .forEach((accountKey) => storage.deleteValues(getAccountKeyPrefix(accountKey)));
     },
 
     switchOrganisation(organisationId) {
-      currentId = organisationId;
+      registry.setCurrentId(organisationId);
       publishSessions();
     },
 
