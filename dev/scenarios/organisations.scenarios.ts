@@ -1,13 +1,13 @@
 import { ROLE_PERMISSIONS, SAMPLE_TENANT } from '../fakeTenant/sampleTenant';
 import { getCurrentAccount } from '../prepareInstallation';
-import { buildSampleTenant, RUNNING } from './sampleData';
+import { buildSampleTenant, RUNNING, SAMPLE_MANAGED_CONFIG } from './sampleData';
 import type { Scenarios } from './scenario';
 import { enterText, pressButton, pressControl, waitForText } from './userActions';
 
 const tenants = [
   buildSampleTenant({ 'User Administrator': RUNNING }),
   buildSampleTenant(
-    { 'Exchange Administrator': RUNNING, 'Intune Administrator': RUNNING },
+    { 'Exchange Administrator': RUNNING, 'Global Administrator': { openRequest: {} } },
     'fabrikam.example',
   ),
   buildSampleTenant({}, 'northwind.example'),
@@ -44,6 +44,24 @@ export const SCENARIOS: Scenarios = {
       await pressButton('Edit fabrikam.example');
     },
   },
+  'organisations-remove': {
+    tenants,
+    async act() {
+      await openSwitcher();
+      await pressButton('Edit fabrikam.example');
+      await pressButton('Remove organisation');
+    },
+  },
+  'organisations-login-locked': {
+    deviceState: {
+      managedConfig: {
+        ...SAMPLE_MANAGED_CONFIG,
+        LockLogin: true,
+        LoginHint: 'admin@contoso.example',
+      },
+    },
+    act: openSwitcher,
+  },
   'organisations-active-elsewhere': { tenants },
   'organisations-needs-sign-in': {
     tenants,
@@ -55,6 +73,18 @@ export const SCENARIOS: Scenarios = {
     async act() {
       await pressButton('Deactivate all');
       await pressControl('switch', 'Include every organisation');
+    },
+  },
+  'organisations-deactivate-results': {
+    tenants,
+    arrange: ({ cloud }) => cloud.callControl('revokeSessions', 'fabrikam.example'),
+    async act() {
+      await openSwitcher();
+      await waitForText('Needs sign-in');
+      await pressButton('Deactivate all');
+      await waitForText('Deactivate all roles?');
+      await pressButton('Deactivate all');
+      await waitForText('1 of 3 roles deactivated');
     },
   },
   groups: {

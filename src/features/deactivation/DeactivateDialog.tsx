@@ -1,18 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Routes } from '../../navigation/routes';
 import type { ScreenProps } from '../../navigation/stack';
-import { useAccountServices, useRoleCards } from '../../session/serviceHooks';
+import { useAccountServices, useIsOnline } from '../../session/serviceHooks';
 import { Button, SPACING, SwitchRow, useToaster } from '../../ui';
 import { formatCount } from '../../ui/format';
 import { useUnlockMethod } from '../lock/useUnlockMethod';
-import { useOrganisationSummaries } from '../organisations/useOrganisationSummaries';
-import { useOrganisationName } from '../organisations/useOrganisationName';
 import { DeactivationDialog } from './DeactivationDialog';
-import { isCancellation, listDeactivationItems, type DeactivationItem } from './deactivationItems';
+import { isCancellation } from './deactivationItems';
 import { DeactivationList } from './DeactivationList';
 import { describePlannedItem } from './describeDeactivation';
 import { useDeactivation } from './useDeactivation';
+import { useDeactivationSelection, type DeactivationSelection } from './useDeactivationSelection';
 
 const TEXTS = {
   all: {
@@ -37,12 +35,13 @@ const TEXTS = {
   },
 };
 
-function selectTexts(
-  items: readonly DeactivationItem[],
-  isDeactivateAll: boolean,
-): typeof TEXTS.all {
+function selectTexts(selection: DeactivationSelection): typeof TEXTS.all {
+  const { items, isDeactivateAll, includesOthers, otherRoleCount } = selection;
   if (items.length === 0) {
     return TEXTS.none;
+  }
+  if (otherRoleCount > 0 && !includesOthers) {
+    return { ...TEXTS.all, message: 'Your roles in other organisations won’t change.' };
   }
   if (isDeactivateAll) {
     return TEXTS.all;
@@ -50,30 +49,14 @@ function selectTexts(
   return items.every(isCancellation) ? TEXTS.request : TEXTS.role;
 }
 
-function isSelected({ card }: DeactivationItem, selection: Routes['Deactivate']): boolean {
-  const localId = 'localId' in card ? card.localId : undefined;
-  return !selection || (card.role.key === selection.roleKey && localId === selection.localId);
-}
-
 export function DeactivateDialog({ navigation, route }: ScreenProps<'Deactivate'>): ReactElement {
   const deactivation = useDeactivation();
-  const account = useAccountServices();
+  const isOnline = useIsOnline(useAccountServices().networkMonitor);
   const { showToast } = useToaster();
   const unlockMethod = useUnlockMethod();
-  const [includesOthers, setIncludesOthers] = useState(false);
-  const isDeactivateAll = route.params === undefined;
-
-  const ownItems = listDeactivationItems(account, useOrganisationName(), useRoleCards());
-  const otherItems = useOrganisationSummaries().flatMap(({ accountServices, name, cards }) =>
-    accountServices && accountServices !== account && cards
-      ? listDeactivationItems(accountServices, name, cards)
-      : [],
-  );
-  const items = [
-    ...ownItems.filter((item) => isSelected(item, route.params)),
-    ...(includesOthers ? otherItems : []),
-  ];
-  const { title, message, action } = selectTexts(items, isDeactivateAll);
+  const selection = useDeactivationSelection(route.params);
+  const { items, isDeactivateAll, otherRoleCount } = selection;
+  const { title, message, action } = selectTexts(selection);
 
   function closeWithToast(): void {
     const roleName = items[0]?.card.role.displayName ?? 'Role';
@@ -91,13 +74,13 @@ export function DeactivateDialog({ navigation, route }: ScreenProps<'Deactivate'
         heading: { icon: 'shieldDismissFilled', tint: 'danger', title, message },
         body: (
           <>
-            {isDeactivateAll && otherItems.length > 0 && (
+            {otherRoleCount > 0 && (
               <View style={styles.fullWidthRow}>
                 <SwitchRow
                   title="Include every organisation"
-                  subtitle={`${formatCount(otherItems.length, 'role')} elsewhere`}
-                  isOn={includesOthers}
-                  onChange={setIncludesOthers}
+                  subtitle={`${formatCount(otherRoleCount, 'role')} elsewhere`}
+                  isOn={selection.includesOthers}
+                  onChange={selection.setIncludesOthers}
                 />
               </View>
             )}
@@ -110,7 +93,7 @@ export function DeactivateDialog({ navigation, route }: ScreenProps<'Deactivate'
             icon={unlockMethod.icon}
             appearance="danger"
             isBusy={deactivation.phase === 'verifying'}
-            isDisabled={items.length === 0}
+            isDisabled={items.length === 0 || !isOnline}
             onPress={() =>
               deactivation.startDeactivation(items, {
                 isDeactivateAll,

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/stack';
-import { useServices } from '../../session/serviceHooks';
-import { Button } from '../../ui';
+import { useIsOnline, useServices } from '../../session/serviceHooks';
+import { Button, SPACING } from '../../ui';
 import { useUnlockMethod } from '../lock/useUnlockMethod';
 import { useOrganisationSummaries } from '../organisations/useOrganisationSummaries';
 import { DeactivationDialog } from './DeactivationDialog';
@@ -31,18 +32,17 @@ const REMOVAL_TEXTS = {
 /** Signing out does not end an activation, so this offers to deactivate first. */
 export function SignOutDialog({ navigation, route }: ScreenProps<'SignOut'>): ReactElement {
   const { organisationId, removesOrganisation } = route.params;
-  const { sessionManager } = useServices();
+  const { platform, sessionManager } = useServices();
+  const isOnline = useIsOnline(platform.networkMonitor);
   const deactivation = useDeactivation();
   const unlockMethod = useUnlockMethod();
-  const {
-    accountServices,
-    name = '',
-    cards,
-  } = useOrganisationSummaries().find(({ organisation }) => organisation.id === organisationId) ??
-  {};
-  const items = accountServices && cards ? listDeactivationItems(accountServices, name, cards) : [];
+  const summary = useOrganisationSummaries().find(
+    ({ organisation }) => organisation.id === organisationId,
+  );
+  const items = summary ? listDeactivationItems(summary) : [];
+  const isVerifying = deactivation.phase === 'verifying';
   const texts = removesOrganisation ? REMOVAL_TEXTS : SIGN_OUT_TEXTS;
-  const title = `${texts.question} ${name}?`;
+  const title = `${texts.question} ${summary?.name ?? ''}?`;
 
   function signOut(): void {
     navigation.popToTop();
@@ -52,7 +52,12 @@ export function SignOutDialog({ navigation, route }: ScreenProps<'SignOut'>): Re
   }
 
   const actAnywayButton = (
-    <Button label={texts.actAnyway} appearance="dangerTinted" onPress={signOut} />
+    <Button
+      label={texts.actAnyway}
+      appearance="dangerTinted"
+      isDisabled={isVerifying}
+      onPress={signOut}
+    />
   );
   const plainConfirmation = {
     heading: {
@@ -69,21 +74,24 @@ export function SignOutDialog({ navigation, route }: ScreenProps<'SignOut'>): Re
       icon: 'shieldErrorFilled',
       tint: 'warning',
       title,
-      message: 'These roles stay active unless you deactivate them first.',
+      message: isOnline
+        ? 'These roles stay active unless you deactivate them.'
+        : 'These roles stay active. Connect to the internet to deactivate them first.',
     },
     body: <DeactivationList items={items} describeItem={describePlannedItem} />,
     buttons: (
-      <>
+      <View style={styles.buttons}>
         <Button
           label={texts.deactivateFirst}
           icon={unlockMethod.icon}
-          isBusy={deactivation.phase === 'verifying'}
+          isBusy={isVerifying}
+          isDisabled={!isOnline}
           onPress={() =>
             deactivation.startDeactivation(items, { isDeactivateAll: true, onAllDropped: signOut })
           }
         />
         {actAnywayButton}
-      </>
+      </View>
     ),
   } as const;
 
@@ -95,3 +103,7 @@ export function SignOutDialog({ navigation, route }: ScreenProps<'SignOut'>): Re
     />
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: SPACING.s },
+});

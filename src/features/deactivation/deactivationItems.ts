@@ -1,11 +1,8 @@
-import {
-  listElevatedCards,
-  MIN_ACTIVE_DURATION_MS,
-  type ElevatedCard,
-  type RoleCards,
-} from '../../roleRequests/cards/roleCards';
+import { MIN_ACTIVE_DURATION_MS, type ElevatedCard } from '../../roleRequests/cards/roleCards';
 import { buildDropCommand, type CommandOutcome } from '../../roleRequests/writing/roleCommand';
 import type { AccountServices } from '../../session/accountServices';
+import { getPrivilegeStatus } from '../organisations/countPrivileges';
+import type { OrganisationSummary } from '../organisations/useOrganisationSummaries';
 
 export interface DeactivationItem {
   account: AccountServices;
@@ -15,12 +12,17 @@ export interface DeactivationItem {
   outcome?: CommandOutcome;
 }
 
-export function listDeactivationItems(
-  account: AccountServices,
-  organisationName: string,
-  cards: RoleCards,
-): DeactivationItem[] {
-  return listElevatedCards(cards).map((card) => ({ account, organisationName, card }));
+export function listDeactivationItems({
+  accountServices: account,
+  name,
+  elevatedCards,
+}: Pick<OrganisationSummary, 'accountServices' | 'name' | 'elevatedCards'>): DeactivationItem[] {
+  return account ? elevatedCards.map((card) => ({ account, organisationName: name, card })) : [];
+}
+
+/** Returns undefined unless the five-minute rule is known to apply to card. */
+export function getDeactivatableTimeMs(card: ElevatedCard): number | undefined {
+  return 'deactivatableTimeMs' in card ? card.deactivatableTimeMs : undefined;
 }
 
 export function isCancellation({ card }: DeactivationItem): boolean {
@@ -33,7 +35,8 @@ export function isDropped({ card, outcome }: DeactivationItem): boolean {
     return outcome?.progress.state === 'succeeded';
   }
   // PIM also denies knowing an activation that is pending or has only just started.
-  const isEstablished = 'isEndingSoon' in card && card.deactivatableTimeMs === undefined;
+  const isEstablished =
+    getPrivilegeStatus(card) === 'active' && getDeactivatableTimeMs(card) === undefined;
   return outcome.progress.failure.code === 'notActive' && isEstablished;
 }
 
@@ -43,6 +46,5 @@ export function getRetryTimeMs({ card, outcome }: DeactivationItem): number | un
   if (progress?.state !== 'failed' || progress.failure.code !== 'activeDurationTooShort') {
     return undefined;
   }
-  const knownTimeMs = 'isEndingSoon' in card ? card.deactivatableTimeMs : undefined;
-  return knownTimeMs ?? progress.effectiveTimeMs + MIN_ACTIVE_DURATION_MS;
+  return getDeactivatableTimeMs(card) ?? progress.effectiveTimeMs + MIN_ACTIVE_DURATION_MS;
 }

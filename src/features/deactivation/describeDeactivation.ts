@@ -1,13 +1,21 @@
 import { formatCount, formatTimeRoundedUp } from '../../ui/format';
 import type { StatusMessageProps } from '../../ui';
 import { describeRequestFailure } from '../errors/describeRequestFailure';
+import { getPrivilegeStatus, type PrivilegeStatus } from '../organisations/countPrivileges';
 import type { RoleStatus } from '../roleDisplay/RoleStatusList';
 import {
+  getDeactivatableTimeMs,
   getRetryTimeMs,
   isCancellation,
   isDropped,
   type DeactivationItem,
 } from './deactivationItems';
+
+const REMAINING_PRIVILEGE_LABELS: Record<PrivilegeStatus, string> = {
+  active: 'Still active',
+  unconfirmed: 'May still be active',
+  requested: 'Still requested',
+};
 
 /** Says what confirming will do to item, where that is not a plain deactivation. */
 export function describePlannedItem(item: DeactivationItem): RoleStatus {
@@ -15,27 +23,21 @@ export function describePlannedItem(item: DeactivationItem): RoleStatus {
   if (isCancellation(item)) {
     return { label: 'The request will be cancelled' };
   }
-  if ('deactivatableTimeMs' in card && card.deactivatableTimeMs !== undefined) {
+  const deactivatableTimeMs = getDeactivatableTimeMs(card);
+  if (deactivatableTimeMs !== undefined) {
     return {
       mark: 'waiting',
-      label: `Too early until ${formatTimeRoundedUp(card.deactivatableTimeMs)}`,
+      label: `Too early until ${formatTimeRoundedUp(deactivatableTimeMs)}`,
     };
   }
   return card.state === 'unconfirmed' ? { mark: 'unknown', label: 'May be active' } : {};
 }
 
-export function describeDroppedItem(item: DeactivationItem): string {
+function describeDroppedItem(item: DeactivationItem): string {
   if (isCancellation(item)) {
     return 'Request cancelled';
   }
   return item.outcome?.progress.state === 'failed' ? 'Already ended' : 'Deactivated';
-}
-
-function describeRemainingPrivilege({ card }: DeactivationItem): string {
-  if ('isEndingSoon' in card) {
-    return 'Still active';
-  }
-  return card.state === 'unconfirmed' ? 'May still be active' : 'Still requested';
 }
 
 export function describeSentItem(item: DeactivationItem): RoleStatus {
@@ -60,12 +62,12 @@ export function describeSentItem(item: DeactivationItem): RoleStatus {
   return progress.state === 'unconfirmed'
     ? {
         mark: 'unknown',
-        label: 'May still be active',
+        label: REMAINING_PRIVILEGE_LABELS.unconfirmed,
         message: `${title}. We’re checking with Microsoft.`,
       }
     : {
         mark: 'failure',
-        label: describeRemainingPrivilege(item),
+        label: REMAINING_PRIVILEGE_LABELS[getPrivilegeStatus(item.card)],
         message: `${title}. ${message}`,
         details,
       };
@@ -76,7 +78,10 @@ export function summarizeDeactivation(items: readonly DeactivationItem[]): Statu
   const remainingCount = items.length - droppedCount;
   const totalText = formatCount(items.length, 'role');
   if (remainingCount === 0) {
-    return { icon: 'shieldCheckmarkFilled', tint: 'success', title: `${totalText} deactivated` };
+    const title = items.every(isCancellation)
+      ? `${formatCount(items.length, 'request')} cancelled`
+      : `${totalText} deactivated`;
+    return { icon: 'shieldCheckmarkFilled', tint: 'success', title };
   }
   const sentences = [
     `You may still hold ${remainingCount === 1 ? 'one role' : `${remainingCount} roles`}.`,

@@ -51,6 +51,13 @@ export function EditOrganisationSheet({
           canRemove ? undefined : 'Your organisation manages this tenant, so it can’t be removed.'
         }
       >
+        {organisation.account && (
+          <ListRow
+            title="Sign out"
+            titleColor="danger"
+            onPress={() => navigation.navigate('SignOut', { organisationId })}
+          />
+        )}
         <ListRow
           title="Remove organisation"
           titleColor={canRemove ? 'danger' : 'textDisabled'}

@@ -1,17 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { AccountServices } from '../../session/accountServices';
-import {
-  Badge,
-  createThemedStyles,
-  IconButton,
-  IconTile,
-  SPACING,
-  Text,
-  Touchable,
-} from '../../ui';
+import { Badge, Icon, IconButton, IconTile, SPACING, Text, Touchable, useTheme } from '../../ui';
 import { formatDayAndTime } from '../../ui/format';
+import { countPrivileges } from './countPrivileges';
 import type { OrganisationSummary } from './useOrganisationSummaries';
 
 interface OrganisationRowProps {
@@ -21,23 +14,44 @@ interface OrganisationRowProps {
   onEdit: () => void;
 }
 
-function RefreshStatus({
-  account: { catalog, serverClock },
-}: {
+interface AccountStatusProps {
+  summary: OrganisationSummary;
   account: AccountServices;
-}): ReactElement {
+}
+
+const NEEDS_SIGN_IN_BADGE = <Badge label="Needs sign-in" tone="warning" />;
+
+function AccountStatus({
+  summary,
+  account: { catalog, serverClock },
+}: AccountStatusProps): ReactElement {
   const refreshTimeMs = useStore(catalog.listStore).directoryRole?.readStartTimeMs;
-  const failure = useStore(catalog.failureStore).directoryRole;
+  const failure = useStore(
+    catalog.failureStore,
+    ({ directoryRole, group }) => directoryRole ?? group,
+  );
+  const needsSignIn = summary.status === 'signedOut' || failure?.code === 'claimsChallenge';
+  const isReadable = refreshTimeMs !== undefined && !needsSignIn && !failure;
+
   return (
     <>
-      {failure && failure.code !== 'signInRequired' && (
-        <Badge label="Refresh failed" tone="danger" />
+      {countPrivileges(summary.elevatedCards).map(({ status, roleCount }) => (
+        <Badge
+          key={status}
+          label={`${roleCount} ${status}`}
+          tone={status === 'active' ? 'brand' : 'warning'}
+        />
+      ))}
+      {isReadable && summary.elevatedCards.length === 0 && (
+        <Badge label="None active" tone="neutral" />
       )}
-      {refreshTimeMs !== undefined && (
-        <Text variant="caption1" color="textSecondary">
-          Updated {formatDayAndTime(refreshTimeMs, serverClock.getTimeMs())}
-        </Text>
-      )}
+      {needsSignIn && NEEDS_SIGN_IN_BADGE}
+      {!needsSignIn && failure && <Badge label="Refresh failed" tone="danger" />}
+      <Text variant="caption1" color="textSecondary">
+        {refreshTimeMs === undefined
+          ? 'Not updated yet'
+          : `Updated ${formatDayAndTime(refreshTimeMs, serverClock.getTimeMs())}`}
+      </Text>
     </>
   );
 }
@@ -48,15 +62,12 @@ export function OrganisationRow({
   onSelect,
   onEdit,
 }: OrganisationRowProps): ReactElement {
-  const styles = useStyles();
-  const { name, status, accountServices, elevatedCount } = summary;
+  const { colors } = useTheme();
+  const { name, accountServices } = summary;
   return (
     <View style={styles.row}>
       <Touchable role="radio" aria-checked={isCurrent} style={styles.choice} onPress={onSelect}>
-        <IconTile
-          icon={isCurrent ? 'checkmarkCircleFilled' : 'buildingFilled'}
-          tint={isCurrent ? 'brand' : 'platinum'}
-        />
+        <IconTile icon="buildingFilled" tint={isCurrent ? 'brand' : 'platinum'} />
         <View style={styles.text}>
           <Text variant="body1Strong">{name}</Text>
           {accountServices && (
@@ -65,23 +76,25 @@ export function OrganisationRow({
             </Text>
           )}
           <View style={styles.statuses}>
-            {accountServices && (
-              <Badge
-                label={elevatedCount > 0 ? `${elevatedCount} active` : 'None active'}
-                tone={elevatedCount > 0 ? 'brand' : 'neutral'}
-              />
+            {accountServices ? (
+              <AccountStatus summary={summary} account={accountServices} />
+            ) : (
+              NEEDS_SIGN_IN_BADGE
             )}
-            {status === 'signedOut' && <Badge label="Needs sign-in" tone="warning" />}
-            {accountServices && <RefreshStatus account={accountServices} />}
           </View>
         </View>
+        {isCurrent && (
+          <View style={styles.checkmark}>
+            <Icon name="checkmark" size={20} color={colors.brandText} />
+          </View>
+        )}
       </Touchable>
       <IconButton icon="moreHorizontal" accessibilityLabel={`Edit ${name}`} onPress={onEdit} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
   choice: {
     flex: 1,
@@ -91,5 +104,6 @@ const useStyles = createThemedStyles(() => ({
     paddingVertical: SPACING.m,
   },
   text: { flex: 1 },
+  checkmark: { alignSelf: 'center' },
   statuses: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginTop: 6 },
-}));
+});

@@ -1,8 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/stack';
-import { useManagedPolicy, useServices, useSessionState } from '../../session/serviceHooks';
-import { listTenantAccounts } from '../../session/sessionState';
-import { Button, ListSection, Sheet, StatusMessage } from '../../ui';
+import {
+  useIsOnline,
+  useManagedPolicy,
+  useServices,
+  useSessionState,
+} from '../../session/serviceHooks';
+import { listTenantAccounts, selectCurrentAccount } from '../../session/sessionState';
+import { Button, ListSection, Sheet, SPACING, StatusMessage } from '../../ui';
 import { resetSetupDraft } from '../setup/setupDraft';
 import { OrganisationRow } from './OrganisationRow';
 import { useOrganisationSummaries } from './useOrganisationSummaries';
@@ -10,9 +16,15 @@ import { useOrganisationSummaries } from './useOrganisationSummaries';
 export function OrganisationsSheet({ navigation }: ScreenProps<'Organisations'>): ReactElement {
   const services = useServices();
   const { sessionManager } = services;
-  const { currentSession, demoSession } = useSessionState();
+  const sessionState = useSessionState();
+  const { currentSession, demoSession } = sessionState;
   const { isLoginLocked } = useManagedPolicy();
   const summaries = useOrganisationSummaries();
+  const isOnline = useIsOnline(services.platform.networkMonitor);
+  // The Deactivate route exists only while the current organisation is signed in.
+  const canDeactivateAll =
+    selectCurrentAccount(sessionState) !== undefined &&
+    summaries.some(({ elevatedCards }) => elevatedCards.length > 0);
 
   useEffect(() => {
     listTenantAccounts(sessionManager.store.getState()).forEach(
@@ -46,9 +58,20 @@ export function OrganisationsSheet({ navigation }: ScreenProps<'Organisations'>)
     <Sheet
       title="Organisations"
       buttons={
-        !isLoginLocked && (
-          <Button label="Add organisation" icon="add" onPress={openAddOrganisation} />
-        )
+        <View style={styles.buttons}>
+          {canDeactivateAll && (
+            <Button
+              label="Deactivate all"
+              icon="shieldDismiss"
+              appearance="dangerTinted"
+              isDisabled={!isOnline}
+              onPress={() => navigation.navigate('Deactivate')}
+            />
+          )}
+          {!isLoginLocked && (
+            <Button label="Add organisation" icon="add" onPress={openAddOrganisation} />
+          )}
+        </View>
       }
       onClose={navigation.goBack}
     >
@@ -74,3 +97,7 @@ export function OrganisationsSheet({ navigation }: ScreenProps<'Organisations'>)
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: SPACING.s },
+});

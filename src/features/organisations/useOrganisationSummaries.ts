@@ -1,5 +1,8 @@
-import { useEffect, useState } from 'react';
-import { listElevatedCards, type RoleCards } from '../../roleRequests/cards/roleCards';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+import { memoizeByOwner } from '../../lib/memoizeByOwner';
+import type { ReadonlyStore } from '../../lib/store';
+import { listElevatedCards, type ElevatedCard } from '../../roleRequests/cards/roleCards';
 import { getOrganisationName } from '../../session/organisation';
 import { useServices } from '../../session/serviceHooks';
 import type { Session } from '../../session/sessionController';
@@ -8,25 +11,25 @@ import { subscribeToAllCards } from '../../session/subscribeToAllCards';
 
 export interface OrganisationSummary extends Session {
   name: string;
-  cards?: RoleCards;
   /** Roles that are active, requested or unconfirmed. */
-  elevatedCount: number;
+  elevatedCards: readonly ElevatedCard[];
 }
 
 function summarizeSessions({ sessions }: SessionState): OrganisationSummary[] {
   return sessions.map((session) => {
     const cards = session.accountServices?.cardStore.getState();
-    const elevatedCount = cards ? listElevatedCards(cards).length : 0;
-    return { ...session, name: getOrganisationName(session.organisation), cards, elevatedCount };
+    const elevatedCards = cards ? listElevatedCards(cards) : [];
+    return { ...session, name: getOrganisationName(session.organisation), elevatedCards };
   });
 }
 
-export function useOrganisationSummaries(): OrganisationSummary[] {
-  const { store } = useServices().sessionManager;
-  const [summaries, setSummaries] = useState(() => summarizeSessions(store.getState()));
-  useEffect(
-    () => subscribeToAllCards(store, () => setSummaries(summarizeSessions(store.getState()))),
-    [store],
-  );
-  return summaries;
+const getSummaryStore = memoizeByOwner((sessionStore: ReadonlyStore<SessionState>) => {
+  const buildSummaries = (): OrganisationSummary[] => summarizeSessions(sessionStore.getState());
+  const summaryStore = createStore(buildSummaries);
+  subscribeToAllCards(sessionStore, () => summaryStore.setState(buildSummaries(), true));
+  return summaryStore;
+});
+
+export function useOrganisationSummaries(): readonly OrganisationSummary[] {
+  return useStore(getSummaryStore(useServices().sessionManager.store));
 }

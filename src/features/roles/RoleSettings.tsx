@@ -5,7 +5,7 @@ import { GROUP_PERMISSIONS } from '../../auth/entra/registration';
 import { defineRouteStore } from '../../navigation/routeStore';
 import { useAppNavigation } from '../../navigation/stack';
 import { listElevatedCards } from '../../roleRequests/cards/roleCards';
-import { useAccountServices, useRoleCards } from '../../session/serviceHooks';
+import { useAccountServices, useIsOnline, useRoleCards } from '../../session/serviceHooks';
 import { ListRow, ListSection, Notice, SwitchRow } from '../../ui';
 import { describeAuthFailure } from '../errors/describeAuthFailure';
 
@@ -13,23 +13,43 @@ const useConsentStore = defineRouteStore<{ isRequesting: boolean; failure?: Auth
   isRequesting: false,
 });
 
+/** A zero-width space after each full stop lets a long name wrap there instead of inside a word. */
+const PERMISSION_LINES = GROUP_PERMISSIONS.map((name) => `• ${name.replaceAll('.', '.\u200b')}`);
+
+function GroupFailureNotice({ failure }: { failure: AuthFailure }): ReactElement {
+  if (failure.code !== 'missingConsent' && failure.code !== 'cancelled') {
+    return <Notice tone="danger" {...describeAuthFailure(failure)} />;
+  }
+  // Microsoft's "Need admin approval" page can only be closed, which reads as a cancellation.
+  const introduction =
+    failure.code === 'cancelled'
+      ? 'Sign-in was cancelled. If Microsoft asked for approval, ask an administrator to grant this app:'
+      : 'Ask an administrator to grant this app:';
+  return (
+    <Notice
+      tone="warning"
+      title="Groups need admin consent"
+      message={[introduction, ...PERMISSION_LINES].join('\n')}
+    />
+  );
+}
+
 /** The Settings section for the current account's presets and PIM for Groups. */
 export function RoleSettings(): ReactElement {
   const navigation = useAppNavigation();
-  const { catalog, groupSettingStore, setGroupsEnabled } = useAccountServices();
+  const { catalog, groupSettingStore, networkMonitor, setGroupsEnabled } = useAccountServices();
+  const isOnline = useIsOnline(networkMonitor);
   const { areGroupsEnabled } = useStore(groupSettingStore);
   const readFailure = useStore(catalog.failureStore).group;
   const consentStore = useConsentStore();
-  const { isRequesting, failure } = useStore(consentStore);
+  const { isRequesting, failure: signInFailure } = useStore(consentStore);
+  // Consent can be withdrawn after groups have been turned on.
+  const failure: AuthFailure | undefined =
+    readFailure?.code === 'missingConsent' ? { code: 'missingConsent' } : signInFailure;
   // Turning groups off would hide a privilege that the user still holds.
   const holdsGroup = listElevatedCards(useRoleCards()).some(
     ({ role }) => role.target.kind === 'group',
   );
-  // Microsoft's "Need admin approval" page can only be closed, which reads as a cancellation.
-  const lacksConsent =
-    failure?.code === 'missingConsent' ||
-    failure?.code === 'cancelled' ||
-    readFailure?.code === 'missingConsent';
 
   async function changeSetting(isOn: boolean): Promise<void> {
     consentStore.setState({ isRequesting: isOn, failure: undefined });
@@ -53,18 +73,11 @@ export function RoleSettings(): ReactElement {
               : 'Eligible memberships and ownerships'
           }
           isOn={areGroupsEnabled || isRequesting}
-          isDisabled={isRequesting || (areGroupsEnabled && holdsGroup)}
+          isDisabled={isRequesting || (areGroupsEnabled ? holdsGroup : !isOnline)}
           onChange={(isOn) => void changeSetting(isOn)}
         />
       </ListSection>
-      {lacksConsent && (
-        <Notice
-          tone="warning"
-          title="Groups need admin consent"
-          message={['Ask an administrator to grant this app:', ...GROUP_PERMISSIONS].join('\n')}
-        />
-      )}
-      {!lacksConsent && failure && <Notice tone="danger" {...describeAuthFailure(failure)} />}
+      {failure && <GroupFailureNotice failure={failure} />}
     </>
   );
 }
