@@ -1,10 +1,11 @@
-import { useId, useState, type ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { AppMark, RADIUS, useTheme } from '../../ui';
+import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { AppMark, useTheme } from '../../ui';
 import { HERO_RING_OPACITY } from '../../ui/theme/brandColors';
 
-const RING_DIAMETERS = [186, 300, 420];
+const RING_RADII = [93, 150, 220];
+const RINGS_SIZE = 2 * Math.max(...RING_RADII);
 
 export function SignInGradient(): ReactElement {
   const { heroStart, heroEnd } = useTheme().colors;
@@ -22,19 +23,25 @@ export function SignInGradient(): ReactElement {
   );
 }
 
+/** The rings fade upwards, because a small screen clips them under the status bar. */
 export function RingedAppMark(): ReactElement {
-  const backgroundColor = useTheme().colors.heroRing;
-  const [centerY, setCenterY] = useState(0);
-  // The scroll view would clip a larger ring with a straight edge under the status bar.
-  const diameters = RING_DIAMETERS.filter((diameter) => diameter / 2 <= centerY);
+  const { heroRing } = useTheme().colors;
+  const gradientId = useId();
   return (
-    <View
-      style={styles.mark}
-      onLayout={({ nativeEvent: { layout } }) => setCenterY(layout.y + layout.height / 2)}
-    >
-      {diameters.map((width) => (
-        <View key={width} style={[styles.ring, { width, height: width, backgroundColor }]} />
-      ))}
+    <View style={styles.mark}>
+      <View aria-hidden style={styles.rings}>
+        <Svg width={RINGS_SIZE} height={RINGS_SIZE}>
+          <Defs>
+            <LinearGradient id={gradientId} gradientUnits="userSpaceOnUse" x2={0} y2={RINGS_SIZE}>
+              <Stop offset="0.18" stopColor={heroRing} stopOpacity={0} />
+              <Stop offset="0.45" stopColor={heroRing} stopOpacity={HERO_RING_OPACITY} />
+            </LinearGradient>
+          </Defs>
+          {RING_RADII.map((radius) => (
+            <Circle key={radius} cx="50%" cy="50%" r={radius} fill={`url(#${gradientId})`} />
+          ))}
+        </Svg>
+      </View>
       <AppMark size={88} isInverted />
     </View>
   );
@@ -42,5 +49,5 @@ export function RingedAppMark(): ReactElement {
 
 const styles = StyleSheet.create({
   mark: { alignItems: 'center', justifyContent: 'center' },
-  ring: { position: 'absolute', borderRadius: RADIUS.pill, opacity: HERO_RING_OPACITY },
+  rings: { position: 'absolute' },
 });
