@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { dependencies } from '../../package.json';
-import { runCommand } from './iosFiles';
+import { runCommand } from '../../scripts/buildReleaseBundle';
 
 function hasPodspec(packageName) {
   return readdirSync(`node_modules/${packageName}`).some((name) => name.endsWith('.podspec'));

@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -12,10 +11,4 @@ export function listAppFiles(namePattern) {
 
 export function readText(filePath) {
   return readFileSync(filePath, 'utf8');
-}
-
-/** Runs without Jest's NODE_ENV, which would change what Metro and Babel produce. */
-export function runCommand(command, args) {
-  const env = { ...process.env, NODE_ENV: 'production' };
-  return execFileSync(command, args, { encoding: 'utf8', env, stdio: 'pipe' });
 }

@@ -1,7 +1,8 @@
 import { readdirSync, rmSync } from 'node:fs';
 import swiftLanguage from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
-import { APP_DIRECTORY, listAppFiles, readText, runCommand } from './iosFiles';
+import { runCommand } from '../../scripts/buildReleaseBundle';
+import { APP_DIRECTORY, listAppFiles, readText } from './iosFiles';
 
 const CODEGEN_DIRECTORY = 'build/codegen';
 const FOUNDATION_SELECTORS = ['new'];
