@@ -1,19 +1,24 @@
+import memoize from 'lodash/memoize';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../lib/time';
 
 const LOCALE = 'en-GB';
-const TIME_FORMAT = new Intl.DateTimeFormat(LOCALE, { hour: '2-digit', minute: '2-digit' });
-const DAY_FORMAT = new Intl.DateTimeFormat(LOCALE, { day: 'numeric', month: 'short' });
-const DATE_FORMAT = new Intl.DateTimeFormat(LOCALE, {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-});
 const NUMBER_FORMAT = new Intl.NumberFormat(LOCALE);
 
-/** `09:41` */
-export function formatTime(timeMs: number): string {
-  return TIME_FORMAT.format(timeMs);
+/** A DateTimeFormat is slow to create and keeps its time zone, so one is kept for each offset. */
+export function createDateFormatter(
+  options: Intl.DateTimeFormatOptions,
+): (timeMs: number) => string {
+  const getFormat = memoize<(offsetMinutes: number) => Intl.DateTimeFormat>(
+    () => new Intl.DateTimeFormat(LOCALE, options),
+  );
+  return (timeMs) => getFormat(new Date(timeMs).getTimezoneOffset()).format(timeMs);
 }
+
+/** `9 Jan` */
+const formatDay = createDateFormatter({ day: 'numeric', month: 'short' });
+
+/** `09:41` */
+export const formatTime = createDateFormatter({ hour: '2-digit', minute: '2-digit' });
 
 export function roundUpToMinute(timeMs: number): number {
   return Math.ceil(timeMs / MS_PER_MINUTE) * MS_PER_MINUTE;
@@ -25,9 +30,7 @@ export function formatTimeRoundedUp(timeMs: number): string {
 }
 
 /** `9 Jan 2027` */
-export function formatDate(timeMs: number): string {
-  return DATE_FORMAT.format(timeMs);
-}
+export const formatDate = createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
 
 export function isSameDay(timeMs: number, otherTimeMs: number): boolean {
   return new Date(timeMs).toDateString() === new Date(otherTimeMs).toDateString();
@@ -37,7 +40,7 @@ export function isSameDay(timeMs: number, otherTimeMs: number): boolean {
 export function formatDayAndTime(timeMs: number, nowMs: number): string {
   return isSameDay(timeMs, nowMs)
     ? formatTime(timeMs)
-    : `${DAY_FORMAT.format(timeMs)}, ${formatTime(timeMs)}`;
+    : `${formatDay(timeMs)}, ${formatTime(timeMs)}`;
 }
 
 /** `30 min`, `2 h` or `1 h 45 min` */

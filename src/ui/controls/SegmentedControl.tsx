@@ -35,11 +35,13 @@ export function SegmentedControl<Value extends string>({
       onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
     >
       <Animated.View style={[styles.thumb, { width: thumbWidth, transform: [{ translateX }] }]} />
-      {segments.map(({ value, label, count }) => (
+      {segments.map(({ value, label, count }, index) => (
         <Touchable
           key={value}
           role="tab"
           aria-selected={value === selectedValue}
+          // iOS has no trait for this role, so VoiceOver would read it as plain text.
+          accessibilityHint={`Tab ${index + 1} of ${segments.length}`}
           hitSlop={(MIN_TOUCH_TARGET - SEGMENT_HEIGHT) / 2}
           style={styles.segment}
           onPress={() => onSelect(value)}

@@ -2,12 +2,11 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useEasedValue } from '../accessibility';
-import { BLACK } from '../theme/brandColors';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { ButtonBar } from './ButtonBar';
 import { EdgeFill } from './EdgeFill';
-import { ScreenChromeContext, useStatusBarStyle } from './screenChrome';
+import { ScreenChromeContext } from './screenChrome';
 import { ScrollContent } from './ScrollContent';
 
 interface DialogProps {
@@ -31,7 +30,6 @@ export function Dialog({
   const { colors } = useTheme();
   const { topBanner, bottomBanner, toast } = use(ScreenChromeContext);
   const translateY = useEasedValue(0, ENTRY_OFFSET);
-  useStatusBarStyle(BLACK);
 
   return (
     <SafeAreaView style={styles.scrim} onAccessibilityEscape={onDismiss}>

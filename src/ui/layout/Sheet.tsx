@@ -9,7 +9,7 @@ import { RADIUS, SPACING } from '../theme/metrics';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { ButtonBar } from './ButtonBar';
 import { KeyboardSafeArea } from './KeyboardSafeArea';
-import { ScreenChromeContext, useStatusBarStyle } from './screenChrome';
+import { ScreenChromeContext } from './screenChrome';
 import { ScrollContent } from './ScrollContent';
 
 interface SheetProps {
@@ -32,12 +32,12 @@ export function Sheet(props: SheetProps): ReactElement {
   const styles = useStyles();
   const backgroundColor = useTheme().colors[background];
   const { topBanner, bottomBanner, toast } = use(ScreenChromeContext);
-  useStatusBarStyle(BLACK);
 
   return (
     <SafeAreaView edges={['top']} style={styles.backdrop} onAccessibilityEscape={onClose}>
       <KeyboardSafeArea includesTop={false} style={[styles.sheet, { backgroundColor }]}>
         {topBanner}
+        {/* A formSheet resizes a ScrollView that is its first descendant, so this comes first. */}
         <View style={styles.grabber} />
         <View style={styles.header}>
           {leading}
@@ -79,6 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
+    borderCurve: 'continuous',
     overflow: 'hidden',
   },
   grabber: {
