@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Button, IconTile, ListRow, ListSection, type StatusMessageProps } from '../../ui';
-import { MessageScreen } from '../recovery/MessageScreen';
+import { Button, ListSection, type StatusMessageProps } from '../../ui';
+import { MessageRow, MessageScreen } from '../recovery/MessageScreen';
 import { useDeviceSecurityService, useIntegrityReport } from './deviceSecurityHooks';
 
 const STATUS: StatusMessageProps = {
   icon: 'shieldErrorFilled',
   tint: 'warning',
-  title: 'This phone may not be secure',
+  title: 'This phone may be at risk',
   message: 'If you didn’t expect this, deactivate your roles and contact your security team.',
 };
 
@@ -22,19 +22,19 @@ export function SecurityWarningScreen(): ReactElement {
     >
       <ListSection>
         {jailbreakIndicators.length > 0 && (
-          <ListRow
-            isTitleStrong
-            leading={<IconTile icon="shieldDismissFilled" tint="warning" />}
+          <MessageRow
+            icon="shieldDismissFilled"
+            tint="warning"
             title="Jailbreak detected"
-            subtitle="Other apps may be able to read your sign-in and use your roles."
+            message="Other apps may be able to read your sign-in and use your roles."
           />
         )}
         {isDebuggerAttached && (
-          <ListRow
-            isTitleStrong
-            leading={<IconTile icon="bugFilled" tint="warning" />}
+          <MessageRow
+            icon="bugFilled"
+            tint="warning"
             title="Debugger attached"
-            subtitle="Another program can read and change what this app does."
+            message="Another program can read and change what this app does."
           />
         )}
       </ListSection>

@@ -34,7 +34,7 @@ export function CoverScreen({ footer, children }: CoverScreenProps): ReactElemen
   const { heroStart } = theme.colors;
   const backdrop = {
     artwork: <GlowArtwork color={heroStart} />,
-    topColor: mixColors(heroStart, BLACK, 0.88),
+    topColor: mixColors(heroStart, BLACK, 0.8),
   };
   return (
     <ThemeContext value={theme}>

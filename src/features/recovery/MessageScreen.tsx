@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import {
   ButtonBar,
   ErrorDetails,
+  IconTile,
+  ListRow,
   Screen,
   ScrollContent,
   SPACING,
@@ -16,6 +18,23 @@ interface MessageScreenProps {
   details?: string;
   buttons: ReactNode;
   children?: ReactNode;
+}
+
+/** One finding or consequence, for a ListSection inside a MessageScreen. */
+export function MessageRow({
+  icon,
+  tint,
+  title,
+  message,
+}: Omit<StatusMessageProps, 'size' | 'children'>): ReactElement {
+  return (
+    <ListRow
+      isTitleStrong
+      leading={<IconTile icon={icon} tint={tint} />}
+      title={title}
+      subtitle={message}
+    />
+  );
 }
 
 /** A full-screen message that the user must answer. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button, IconTile, ListRow, ListSection } from '../../ui';
-import { MessageScreen } from './MessageScreen';
+import { Button, ListSection } from '../../ui';
+import { MessageRow, MessageScreen } from './MessageScreen';
 import { useRecoveryActions } from './recoveryActions';
 
 export function ResetConfirmation({ onCancel }: { onCancel: () => void }): ReactElement {
@@ -16,23 +16,23 @@ export function ResetConfirmation({ onCancel }: { onCancel: () => void }): React
       }
     >
       <ListSection>
-        <ListRow
-          isTitleStrong
-          leading={<IconTile icon="flashFilled" tint="warning" />}
+        <MessageRow
+          icon="flashFilled"
+          tint="warning"
           title="Active roles stay active"
-          subtitle="Sign in again to deactivate them."
+          message="Sign in again to deactivate them."
         />
-        <ListRow
-          isTitleStrong
-          leading={<IconTile icon="settingsFilled" tint="neutral" />}
+        <MessageRow
+          icon="settingsFilled"
+          tint="neutral"
           title="Your setup is cleared"
-          subtitle="Organisations, presets and settings."
+          message="Organisations, presets and settings."
         />
-        <ListRow
-          isTitleStrong
-          leading={<IconTile icon="historyFilled" tint="neutral" />}
+        <MessageRow
+          icon="historyFilled"
+          tint="neutral"
           title="A new audit log starts"
-          subtitle="The old files stay on this phone, but the app can’t open them."
+          message="The old files stay on this phone, but the app can’t open them."
         />
       </ListSection>
     </MessageScreen>
