@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '../platform/keyValueStore';
 import { parseEntry, type AuditEntry } from './auditEntry';
+import { serializeEntry } from './entryJson';
 
 /** One key for each entry, so that an append never rewrites the log. */
 export interface EntryStore {
@@ -49,7 +50,7 @@ export function createEntryStore(keyValueStore: KeyValueStore): EntryStore {
       if (!hasMarker()) {
         keyValueStore.setString(HAS_HELD_ENTRIES_KEY, 'true');
       }
-      keyValueStore.setString(getEntryKey(entry.seq), JSON.stringify(entry));
+      keyValueStore.setString(getEntryKey(entry.seq), serializeEntry(entry));
     },
   };
 }

@@ -2,7 +2,9 @@ import canonicalize from 'canonicalize';
 import type { Clock } from '../platform/clock';
 import type { KeyValueStore } from '../platform/keyValueStore';
 import type { Platform } from '../platform/platform';
+import { parseEntry } from './auditEntry';
 import type { Checkpoint } from './checkpoint';
+import { getHashIfUnchanged } from './entryJson';
 import { createEntryStore, type EntryStore } from './entryStore';
 import { createEntryHasher, findEntryFault, type ChainBreak, type HashEntry } from './hashChain';
 import { runInBatches } from './runInBatches';
@@ -11,6 +13,7 @@ import { runInBatches } from './runInBatches';
 export interface StoredChain {
   clock: Clock;
   entryStore: EntryStore;
+  computeSha256Hex: (text: string) => string;
   hashEntry: HashEntry;
 }
 
@@ -18,22 +21,36 @@ export function createStoredChain(
   { clock, cryptoProvider }: Pick<Platform, 'clock' | 'cryptoProvider'>,
   keyValueStore: KeyValueStore,
 ): StoredChain {
+  const computeSha256Hex = (text: string): string => cryptoProvider.computeSha256Hex(text);
   return {
     clock,
     entryStore: createEntryStore(keyValueStore),
-    hashEntry: createEntryHasher(canonicalize, (text) => cryptoProvider.computeSha256Hex(text)),
+    computeSha256Hex,
+    hashEntry: createEntryHasher(canonicalize, computeSha256Hex),
   };
 }
 
-/** Returns the hash that the next entry must name, and the break at seq if there is one. */
+interface EntryCheck {
+  /** The prevHash that the next entry must have. */
+  hash: string;
+  chainBreak?: ChainBreak;
+}
+
 export function checkStoredEntry(
-  { entryStore, hashEntry }: StoredChain,
+  { entryStore, computeSha256Hex, hashEntry }: StoredChain,
   seq: number,
   prevHash: string,
-): { hash: string; chainBreak?: ChainBreak } {
-  const entry = entryStore.readEntry(seq);
-  const isMissing = !entry && !entryStore.hasEntry(seq);
-  const cause = isMissing ? 'missing' : findEntryFault(entry, { seq, prevHash }, hashEntry);
+): EntryCheck {
+  const json = entryStore.readJson(seq);
+  if (json === undefined) {
+    return { hash: prevHash, chainBreak: { seq, cause: 'missing' } };
+  }
+  const hash = getHashIfUnchanged(json, prevHash, computeSha256Hex);
+  if (hash !== undefined) {
+    return { hash };
+  }
+  const entry = parseEntry(json);
+  const cause = findEntryFault(entry, { seq, prevHash }, hashEntry);
   return { hash: entry?.hash ?? prevHash, chainBreak: cause && { seq, cause } };
 }
 
@@ -43,7 +60,7 @@ export async function findChainBreak(
   { firstSeq, anchorHash, lastSeq, lastHash }: Checkpoint,
   signal?: AbortSignal,
 ): Promise<ChainBreak | undefined> {
-  let lastCheck: ReturnType<typeof checkStoredEntry> = { hash: anchorHash };
+  let lastCheck: EntryCheck = { hash: anchorHash };
   await runInBatches({
     clock: chain.clock,
     firstSeq,

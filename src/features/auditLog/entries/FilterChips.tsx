@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../session/serviceHooks';
-import { Chip, SPACING } from '../../../ui';
+import { Chip, MIN_TOUCH_TARGET, SPACING } from '../../../ui';
 import { FILTER_NAMES, type FilterName } from './entryFilters';
 
 interface FilterChipsProps {
@@ -19,6 +19,7 @@ export function FilterChips({ selectedName, onSelect }: FilterChipsProps): React
           label={filterName}
           isSelected={filterName === selectedName}
           isOnCanvas
+          style={styles.chip}
           onPress={() => {
             haptics.playFeedback('selection');
             onSelect(filterName);
@@ -31,4 +32,5 @@ export function FilterChips({ selectedName, onSelect }: FilterChipsProps): React
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.s },
+  chip: { minWidth: MIN_TOUCH_TARGET },
 });

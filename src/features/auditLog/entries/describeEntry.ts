@@ -137,7 +137,7 @@ export function describeEntry(event: AuditEvent, unlockMethodName: string): Entr
     case 'export': {
       const subtitle = formatEntryCount(event.entryCount ?? 0);
       return result === 'success'
-        ? { title: 'Log exported', subtitle, icon: 'shareIosFilled', tone: 'brand' }
+        ? { title: 'Export requested', subtitle, icon: 'shareIosFilled', tone: 'brand' }
         : { title: 'Export not completed', ...failure };
     }
     case 'chainReset': {

@@ -13,7 +13,7 @@ const CHAIN_EXPLANATION =
 
 export function IntegritySheet({ navigation }: ScreenProps<'AuditIntegrity'>): ReactElement {
   const checkpoint = useStore(useAuditReader().checkpointStore);
-  const { title, summary, explanation = CHAIN_EXPLANATION, icon, tone } = useIntegrity();
+  const { title, summary, explanation, icon, tone } = useIntegrity();
   const { firstBreak, previousChain } = checkpoint;
 
   return (
@@ -23,7 +23,7 @@ export function IntegritySheet({ navigation }: ScreenProps<'AuditIntegrity'>): R
         icon={icon}
         tint={tone}
         title={title}
-        message={`${summary}. ${explanation}`}
+        message={explanation ?? `${summary}. ${CHAIN_EXPLANATION}`}
       />
       {firstBreak && (
         <Notice

@@ -9,7 +9,7 @@ interface BreakText {
 const BREAK_TEXTS: Record<BreakCause, BreakText> = {
   edited: {
     summary: 'An entry was changed',
-    explanation: 'This entry no longer matches the hash that was made when it was recorded.',
+    explanation: 'This entry was changed after it was recorded: it no longer matches its hash.',
   },
   unreadable: {
     summary: 'An entry can’t be read',
