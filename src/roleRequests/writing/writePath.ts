@@ -16,7 +16,7 @@ export interface Submission {
   commands: readonly AccountCommand[];
   /** Called after the step-up has passed, before anything is sent. */
   onVerified?: () => void;
-  /** Called for each command as it finishes. */
+  /** Called after onVerified, for each command as it finishes. */
   onOutcome?: (outcome: CommandOutcome, commandIndex: number) => void;
 }
 
@@ -67,26 +67,29 @@ function auditStepUpFailure({ writer, command }: AccountCommand, result: StepUpR
   });
 }
 
+async function runReservedCommand(
+  { writer, command }: AccountCommand,
+  satisfyClaims: RoleWriter['signInWithClaims'],
+): Promise<CommandOutcome> {
+  try {
+    return await writer.runCommand(command, satisfyClaims);
+  } finally {
+    writer.releaseRole(command);
+  }
+}
+
 export function createWritePath(verifyUser: VerifyUser, haptics: Haptics): WritePath {
   const enqueueSignIn = createTaskQueue();
+
+  /** Commands that share the handler and are challenged for the same claims share one sign-in. */
+  function createClaimsHandler(writer: RoleWriter): RoleWriter['signInWithClaims'] {
+    return memoize((claims: string) => enqueueSignIn(() => writer.signInWithClaims(claims)));
+  }
 
   return {
     async submitCommands({ commands, onVerified, onOutcome }) {
       const refusals = commands.map(({ writer, command }) => writer.reserveRole(command));
       const reservedCommands = commands.filter((_, index) => !refusals[index]);
-      // Commands of one account that are challenged for the same claims share one sign-in.
-      const getClaimsHandler = memoize((writer: RoleWriter) =>
-        memoize((claims: string) => enqueueSignIn(() => writer.signInWithClaims(claims))),
-      );
-
-      async function runCommand({ writer, command }: AccountCommand): Promise<CommandOutcome> {
-        try {
-          return await writer.runCommand(command, getClaimsHandler(writer));
-        } finally {
-          writer.releaseRole(command);
-        }
-      }
-
       if (reservedCommands.length === 0) {
         return {
           status: 'finished',
@@ -103,9 +106,12 @@ export function createWritePath(verifyUser: VerifyUser, haptics: Haptics): Write
       }
 
       onVerified?.();
+      const getClaimsHandler = memoize(createClaimsHandler);
       const outcomes = await Promise.all(
-        commands.map(async (command, index) => {
-          const outcome = refusals[index] ?? (await runCommand(command));
+        commands.map(async ({ writer, command }, index) => {
+          const outcome =
+            refusals[index] ??
+            (await runReservedCommand({ writer, command }, getClaimsHandler(writer)));
           onOutcome?.(outcome, index);
           return outcome;
         }),
