@@ -1,0 +1,112 @@
+import { getCurrentAccount, submitActivation } from '../../../dev/prepareInstallation';
+import { createTestEnvironment } from '../../testEnvironment';
+import { CONCLUSION_DELAY_MS, listAuditResults, ROLE_NAME } from './requestHelpers';
+
+const LATENCY_MS = 5000;
+
+let environment;
+let account;
+
+beforeEach(async () => {
+  environment = await createTestEnvironment({
+    roles: [{ name: ROLE_NAME }, { name: 'User Administrator' }],
+  });
+  account = getCurrentAccount(environment.services);
+  environment.device.promptReasons.length = 0;
+});
+
+describe('a double tap', () => {
+  beforeEach(() =>
+    Promise.all([submitActivation(account, ROLE_NAME), submitActivation(account, ROLE_NAME)]),
+  );
+
+  test('prompts once', () => {
+    expect(environment.device.promptReasons).toHaveLength(1);
+  });
+
+  test('sends one request', () => {
+    expect(environment.listWrites()).toHaveLength(1);
+  });
+});
+
+test('simultaneous taps on two roles do not share a prompt', async () => {
+  await Promise.all([
+    submitActivation(account, ROLE_NAME),
+    submitActivation(account, 'User Administrator'),
+  ]);
+
+  expect(environment.device.promptReasons).toEqual([
+    'Activate Global Reader',
+    'Activate User Administrator',
+  ]);
+});
+
+describe('an older response that arrives after a newer one', () => {
+  /** The tenant answers at once, so the responses are out of date when they arrive. */
+  async function startDelayedRefresh({ device }) {
+    const { fetchUrl } = device;
+    device.fetchUrl = async (url, init) => {
+      const response = await fetchUrl(url, init);
+      await new Promise((resolve) => setTimeout(resolve, LATENCY_MS));
+      return response;
+    };
+    void account.refresher.refreshAll();
+    await jest.advanceTimersByTimeAsync(0);
+    device.fetchUrl = fetchUrl;
+  }
+
+  beforeEach(async () => {
+    await startDelayedRefresh(environment);
+    const [tenantRole] = environment.cloud.getTenant().roles;
+    Object.assign(tenantRole, { name: 'Renamed Reader', policy: { maximumDuration: 'PT2H' } });
+    await account.refresher.refreshAll();
+    await jest.advanceTimersByTimeAsync(LATENCY_MS);
+  });
+
+  test('does not replace the lists', () => {
+    expect(account.cardStore.getState().eligible[0].role.displayName).toBe('Renamed Reader');
+  });
+
+  test('does not replace the policies', () => {
+    expect(account.cardStore.getState().eligible[0].policy.maxDurationMinutes).toBe(120);
+  });
+});
+
+describe('responses that arrive after sign-out', () => {
+  let organisationId;
+  let valuesAtSignOut;
+
+  function readValuesOutsideAuditLog() {
+    return [...environment.device.storageFile.values].filter(([key]) => !key.startsWith('audit/'));
+  }
+
+  beforeEach(async () => {
+    const { cloud, services } = environment;
+    cloud.setLatency(LATENCY_MS);
+    void submitActivation(account, ROLE_NAME);
+    void account.refresher.refreshAll();
+    await jest.advanceTimersByTimeAsync(0);
+
+    organisationId = services.sessionManager.store.getState().currentSession.organisation.id;
+    services.sessionManager.signOut(organisationId);
+    await jest.advanceTimersByTimeAsync(0);
+    valuesAtSignOut = readValuesOutsideAuditLog();
+    await jest.advanceTimersByTimeAsync(LATENCY_MS);
+  });
+
+  test('write the audit entry', () => {
+    expect(listAuditResults(environment, 'activate')).toEqual(['success']);
+  });
+
+  test('write nothing else', () => {
+    expect(readValuesOutsideAuditLog()).toEqual(valuesAtSignOut);
+  });
+
+  test('are not audited again after the next sign-in', async () => {
+    environment.services.sessionManager.signIn(organisationId);
+
+    await jest.advanceTimersByTimeAsync(CONCLUSION_DELAY_MS);
+
+    expect(listAuditResults(environment, 'activate')).toEqual(['success']);
+  });
+});

@@ -1,0 +1,45 @@
+import { listOrganisations } from './simulation';
+
+/** A run that misses one of these proves too little, so the test fails. */
+export const REQUIRED_STATES = [
+  'card active',
+  'card awaitingApproval',
+  'card cancelling',
+  'card deactivating',
+  'card deactivationUnconfirmed',
+  'card expired',
+  'card pending',
+  'card unconfirmed',
+  'activate succeeded',
+  'activate unconfirmed connectionLost',
+  'activate unconfirmed interrupted',
+  'activate unconfirmed serviceUnavailable',
+  'activate unconfirmed timeout',
+  'activate failed cancelled',
+  'activate failed denied',
+  'activate failed notReceived',
+  'activate failed throttled',
+  'deactivate succeeded',
+  'deactivate failed activeDurationTooShort',
+  'deactivate failed notReceived',
+  'cancelRequest succeeded',
+  // An approval, slow provisioning, a group and the second organisation.
+  'activated Global Administrator',
+  'activated Intune Administrator',
+  'activated Production Operators',
+  'activated Security Reader',
+];
+
+export function listCurrentStates(simulation) {
+  return listOrganisations(simulation).flatMap(({ account }) => {
+    const { activated, requests } = account.cardStore.getState();
+    const storedRequests = account.requestStore.getState().requests;
+    return [
+      ...[...activated, ...requests].map(({ state }) => `card ${state}`),
+      ...activated.map(({ role }) => `activated ${role.displayName}`),
+      ...storedRequests.map(({ action, progress: { state, failure } }) =>
+        failure ? `${action} ${state} ${failure.code}` : `${action} ${state}`,
+      ),
+    ];
+  });
+}
