@@ -16,7 +16,7 @@ test('ends a batch when its time is used up', async () => {
     firstSeq: 1,
     lastSeq: 5,
     visitSeq(seq) {
-      timeMs += 4;
+      timeMs += 3;
       batches.at(-1).push(seq);
     },
   });

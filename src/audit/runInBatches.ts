@@ -11,9 +11,9 @@ interface BatchOptions {
 }
 
 /** Two scans can run at once, and still leave part of a 16 ms frame for rendering. */
-const MAX_BATCH_MS = 6;
+const MAX_BATCH_MS = 4;
 /** Limits the memory that an export holds between file writes. */
-const MAX_BATCH_SIZE = 500;
+const MAX_BATCH_SIZE = 250;
 
 /** Visits firstSeq to lastSeq in order, and yields to the event loop between batches. */
 export async function runInBatches(options: BatchOptions): Promise<void> {
