@@ -87,7 +87,7 @@ export const SCENARIOS: Scenarios = {
   'result-unconfirmed': {
     arrange: (simulation) => failNextActivation(simulation, 'stall'),
     async act(simulation) {
-      await activateRole('Intune Administrator');
+      await activateRole('Exchange Administrator');
       await waitForText('Pending');
       await advanceClocks(simulation, REQUEST_TIMEOUT_MS);
       await waitForText('Unconfirmed');
