@@ -1,23 +1,13 @@
 import type { AuthFailure, AuthFailureCode } from '../../auth/authError';
 import {
   addServiceText,
-  CONDITIONAL_ACCESS_TEXT,
-  MALFORMED_RESPONSE_TEXT,
-  MISSING_CONSENT_TEXT,
-  OFFLINE_TEXT,
-  SERVICE_UNAVAILABLE_TEXT,
+  COMMON_TEXTS_BY_CODE,
   SESSION_EXPIRED_TEXT,
-  UNTRUSTED_NETWORK_TEXT,
   type ErrorText,
 } from './errorText';
 
 const TEXTS_BY_CODE: Record<Exclude<AuthFailureCode, 'wrongAccount'>, ErrorText> = {
-  offline: OFFLINE_TEXT,
-  untrustedNetwork: UNTRUSTED_NETWORK_TEXT,
-  serviceUnavailable: SERVICE_UNAVAILABLE_TEXT,
-  malformedResponse: MALFORMED_RESPONSE_TEXT,
-  missingConsent: MISSING_CONSENT_TEXT,
-  conditionalAccess: CONDITIONAL_ACCESS_TEXT,
+  ...COMMON_TEXTS_BY_CODE,
   sessionExpired: SESSION_EXPIRED_TEXT,
   wrongTenant: {
     title: 'Wrong tenant',

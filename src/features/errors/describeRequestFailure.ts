@@ -6,13 +6,8 @@ import { formatCount } from '../../ui/format';
 import { describeAuthFailure } from './describeAuthFailure';
 import {
   addServiceText,
-  CONDITIONAL_ACCESS_TEXT,
-  MALFORMED_RESPONSE_TEXT,
-  MISSING_CONSENT_TEXT,
-  OFFLINE_TEXT,
-  SERVICE_UNAVAILABLE_TEXT,
+  COMMON_TEXTS_BY_CODE,
   SESSION_EXPIRED_TEXT,
-  UNTRUSTED_NETWORK_TEXT,
   type ErrorText,
 } from './errorText';
 
@@ -25,12 +20,7 @@ const TRY_AGAIN = 'Try again, or use the Microsoft Entra admin centre.';
 const ASK_AGAIN = 'Send a new request if you still need it.';
 
 const TEXTS_BY_CODE: Record<FixedTextCode, ErrorText> = {
-  offline: OFFLINE_TEXT,
-  untrustedNetwork: UNTRUSTED_NETWORK_TEXT,
-  serviceUnavailable: SERVICE_UNAVAILABLE_TEXT,
-  malformedResponse: MALFORMED_RESPONSE_TEXT,
-  missingConsent: MISSING_CONSENT_TEXT,
-  conditionalAccess: CONDITIONAL_ACCESS_TEXT,
+  ...COMMON_TEXTS_BY_CODE,
   signInRequired: SESSION_EXPIRED_TEXT,
   timeout: { title: 'Request timed out', message: 'Check your connection, then try again.' },
   connectionLost: { title: 'Connection lost', message: 'Check your connection, then try again.' },

@@ -13,32 +13,32 @@ export const OFFLINE_TEXT: ErrorText = {
   message: 'Connect to the internet, then try again.',
 };
 
-export const UNTRUSTED_NETWORK_TEXT: ErrorText = {
-  title: 'Untrusted network connection',
-  message:
-    'This network didn’t present Microsoft’s certificate, so nothing was sent. Use mobile data or another network.',
-};
-
-export const SERVICE_UNAVAILABLE_TEXT: ErrorText = {
-  title: 'Microsoft’s service isn’t responding',
-  message: 'Try again in a moment.',
-};
-
-export const MALFORMED_RESPONSE_TEXT: ErrorText = {
-  title: 'Microsoft’s response couldn’t be read',
-  message: 'Try again. If it keeps happening, use another network.',
-};
-
-export const MISSING_CONSENT_TEXT: ErrorText = {
-  title: 'Missing role-management permission or admin consent',
-  message: 'Ask an administrator to grant admin consent to this app’s registration.',
-};
-
-export const CONDITIONAL_ACCESS_TEXT: ErrorText = {
-  title: 'Blocked by Conditional Access',
-  message:
-    'Ask an administrator to check the sign-in log. This iPhone may need to be enrolled, with Microsoft’s Enterprise SSO plug-in.',
-};
+/** The failure codes that sign-in and directory requests have in common. */
+export const COMMON_TEXTS_BY_CODE = {
+  offline: OFFLINE_TEXT,
+  untrustedNetwork: {
+    title: 'Untrusted network connection',
+    message:
+      'This network didn’t present Microsoft’s certificate, so nothing was sent. Use mobile data or another network.',
+  },
+  serviceUnavailable: {
+    title: 'Microsoft’s service isn’t responding',
+    message: 'Try again in a moment.',
+  },
+  malformedResponse: {
+    title: 'Microsoft’s response couldn’t be read',
+    message: 'Try again. If it keeps happening, use another network.',
+  },
+  missingConsent: {
+    title: 'Missing role-management permission or admin consent',
+    message: 'Ask an administrator to grant admin consent to this app’s registration.',
+  },
+  conditionalAccess: {
+    title: 'Blocked by Conditional Access',
+    message:
+      'Ask an administrator to check the sign-in log. This iPhone may need to be enrolled, with Microsoft’s Enterprise SSO plug-in.',
+  },
+} satisfies Record<string, ErrorText>;
 
 export const SESSION_EXPIRED_TEXT: ErrorText = {
   title: 'Your session has ended',
