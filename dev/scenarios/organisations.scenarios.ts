@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/dom';
 import { ROLE_PERMISSIONS, SAMPLE_TENANT } from '../fakeTenant/sampleTenant';
 import { getCurrentAccount } from '../prepareInstallation';
 import { buildSampleTenant, RUNNING, SAMPLE_MANAGED_CONFIG } from './sampleData';
@@ -96,7 +97,7 @@ export const SCENARIOS: Scenarios = {
     async act() {
       await pressButton('Settings');
       await pressControl('switch', 'PIM for Groups');
-      await waitForText('Groups need admin consent');
+      (await screen.findByText('Groups need admin consent')).scrollIntoView({ block: 'center' });
     },
   },
 };

@@ -75,7 +75,7 @@ export function SignOutDialog({ navigation, route }: ScreenProps<'SignOut'>): Re
       tint: 'warning',
       title,
       message: isOnline
-        ? 'These roles stay active unless you deactivate them.'
+        ? 'These roles stay active unless deactivated.'
         : 'These roles stay active. Connect to the internet to deactivate them first.',
     },
     body: <DeactivationList items={items} describeItem={describePlannedItem} />,

@@ -7,17 +7,23 @@ import type { OrganisationSummary } from '../organisations/useOrganisationSummar
 export interface DeactivationItem {
   account: AccountServices;
   organisationName: string;
+  needsSignIn: boolean;
   /** The card as it was when the user confirmed. */
   card: ElevatedCard;
   outcome?: CommandOutcome;
 }
 
-export function listDeactivationItems({
-  accountServices: account,
-  name,
-  elevatedCards,
-}: Pick<OrganisationSummary, 'accountServices' | 'name' | 'elevatedCards'>): DeactivationItem[] {
-  return account ? elevatedCards.map((card) => ({ account, organisationName: name, card })) : [];
+type ItemSource = Pick<
+  OrganisationSummary,
+  'accountServices' | 'name' | 'status' | 'elevatedCards'
+>;
+
+export function listDeactivationItems(source: ItemSource): DeactivationItem[] {
+  const { accountServices: account, name: organisationName, status, elevatedCards } = source;
+  const needsSignIn = status === 'signedOut';
+  return account
+    ? elevatedCards.map((card) => ({ account, organisationName, needsSignIn, card }))
+    : [];
 }
 
 /** Returns undefined unless the five-minute rule is known to apply to card. */

@@ -20,6 +20,9 @@ const REMAINING_PRIVILEGE_LABELS: Record<PrivilegeStatus, string> = {
 /** Says what confirming will do to item, where that is not a plain deactivation. */
 export function describePlannedItem(item: DeactivationItem): RoleStatus {
   const { card } = item;
+  if (item.needsSignIn) {
+    return { mark: 'waiting', label: 'Needs sign-in first' };
+  }
   if (isCancellation(item)) {
     return { label: 'The request will be cancelled' };
   }
@@ -59,6 +62,10 @@ export function describeSentItem(item: DeactivationItem): RoleStatus {
     return { mark: 'waiting', label: 'Still active · Microsoft is working on it' };
   }
   const { title, message, details } = describeRequestFailure(progress.failure);
+  const advice =
+    progress.failure.code === 'signInRequired'
+      ? `Sign in to ${item.organisationName}, then try again.`
+      : message;
   return progress.state === 'unconfirmed'
     ? {
         mark: 'unknown',
@@ -68,7 +75,7 @@ export function describeSentItem(item: DeactivationItem): RoleStatus {
     : {
         mark: 'failure',
         label: REMAINING_PRIVILEGE_LABELS[getPrivilegeStatus(item.card)],
-        message: `${title}. ${message}`,
+        message: `${title}. ${advice}`,
         details,
       };
 }

@@ -34,6 +34,7 @@ export function useDeactivationSelection(params: Routes['Deactivate']): Deactiva
   const ownItems = listDeactivationItems({
     accountServices: account,
     name: useOrganisationName(),
+    status: 'signedIn',
     elevatedCards: listElevatedCards(useRoleCards()),
   }).filter((item) => matchesParams(item, params));
   const otherItems = useOrganisationSummaries()

@@ -34,6 +34,16 @@ function GroupFailureNotice({ failure }: { failure: AuthFailure }): ReactElement
   );
 }
 
+function describeGroupSetting(holdsGroup: boolean, hasFailed: boolean): string {
+  if (holdsGroup) {
+    return 'Deactivate your groups to turn this off';
+  }
+  // The notice can be scrolled out of view while the switch is visible.
+  return hasFailed
+    ? 'Unavailable. See below for what to do'
+    : 'Eligible memberships and ownerships';
+}
+
 /** The Settings section for the current account's presets and PIM for Groups. */
 export function RoleSettings(): ReactElement {
   const navigation = useAppNavigation();
@@ -67,11 +77,8 @@ export function RoleSettings(): ReactElement {
         <ListRow title="Presets" hasChevron onPress={() => navigation.navigate('Presets')} />
         <SwitchRow
           title="PIM for Groups"
-          subtitle={
-            holdsGroup
-              ? 'Deactivate your groups to turn this off'
-              : 'Eligible memberships and ownerships'
-          }
+          subtitle={describeGroupSetting(holdsGroup, failure !== undefined)}
+          subtitleIcon={failure && 'warning'}
           isOn={areGroupsEnabled || isRequesting}
           isDisabled={isRequesting || (areGroupsEnabled ? holdsGroup : !isOnline)}
           onChange={(isOn) => void changeSetting(isOn)}

@@ -45,6 +45,15 @@ describe('with roles active in two organisations', () => {
     expect(countHeldRoles()).toEqual([0, 0]);
   });
 
+  test('the confirmation marks the roles of an organisation that needs sign-in', async () => {
+    app.cloud.revokeSessions(FABRIKAM);
+    await openSwitcher();
+
+    await pressButton('Deactivate all');
+
+    expect(screen.getByText('Needs sign-in first')).toBeVisible();
+  });
+
   describe('including every organisation', () => {
     beforeEach(async () => {
       await pressButton('Deactivate all');

@@ -5,7 +5,6 @@ import { relaunchApp, renderApp } from '../../renderApp';
 import {
   activateRole,
   deactivateAll,
-  getButton,
   pressButton,
   pullToRefresh,
   setDeviceState,

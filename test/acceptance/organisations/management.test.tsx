@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_CLIENT_ID } from '../../../dev/fakeTenant/sampleTenant';
 import { deriveGuid } from '../../../dev/fakeTenant/tenant';
-import { relaunchApp, renderApp } from '../../renderApp';
+import { findRole, getCurrentAccount } from '../../../dev/prepareInstallation';
+import { savePreset } from '../../../src/features/presets/presets';
+import { launchApp, relaunchApp, renderApp } from '../../renderApp';
+import { createTestEnvironment } from '../../testEnvironment';
 import { activateRole, enterText, getButton, pressButton } from '../../userActions';
 import {
   buildTwoTenants,
@@ -92,6 +95,25 @@ test('a favourite belongs to one organisation', async () => {
   await switchOrganisation(FABRIKAM);
 
   expect(screen.queryByText('Favourites')).toBeNull();
+});
+
+test('a preset belongs to one organisation', async () => {
+  const { device, services } = await createTestEnvironment({ tenants });
+  const account = getCurrentAccount(services);
+  const roles = [findRole(account, 'Global Reader')];
+  savePreset(account, {
+    id: 'review',
+    name: 'Access review',
+    roles,
+    durationMinutes: 60,
+    justification: '',
+  });
+  await launchApp(device);
+  expect(screen.getByText('Access review')).toBeVisible();
+
+  await switchOrganisation(FABRIKAM);
+
+  expect(screen.queryByText('Access review')).toBeNull();
 });
 
 describe('removing the current organisation after using it', () => {

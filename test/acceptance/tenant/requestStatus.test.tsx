@@ -79,6 +79,13 @@ describe('a request that takes 71 seconds to provision', () => {
   });
 });
 
+test('a request with a future start is scheduled, without a countdown', async () => {
+  await renderApp({ roles: [{ name: ROLE_NAME, openRequest: { startsInSeconds: 600 } }] });
+
+  expect(screen.getByText('Scheduled')).toBeVisible();
+  expect(screen.queryByRole('timer')).toBeNull();
+});
+
 test('an activation says that other services may need time', async () => {
   await renderApp();
 

@@ -31,7 +31,7 @@ describe('with an active role', () => {
   });
 
   test('the dialog names the role that would stay active', () => {
-    expect(screen.getByText('These roles stay active unless you deactivate them.')).toBeVisible();
+    expect(screen.getByText('These roles stay active unless deactivated.')).toBeVisible();
     expect(screen.getByText('User Administrator')).toBeVisible();
   });
 
