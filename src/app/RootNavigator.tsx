@@ -5,6 +5,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { ActivateSheet } from '../features/activation/ActivateSheet';
 import { AUDIT_LOG_SCREENS } from '../features/auditLog/auditLogScreens';
@@ -103,6 +104,8 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator
         screenOptions={{ gestureEnabled, headerShown: false, sheetCornerRadius: RADIUS.sheet }}
+        // A screen that opens under a visible keyboard would not know to avoid it.
+        screenListeners={{ blur: () => Keyboard.dismiss() }}
         screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
       >
         {/* A new key closes every route, so that none outlives its flow or its organisation. */}

@@ -12,7 +12,7 @@ import { LockScreen } from '../features/lock/LockScreen';
 import { WriteFailureScreen } from '../features/recovery/WriteFailureScreen';
 import { RouteScopeContext } from '../navigation/routeStore';
 import { useAppNavigation } from '../navigation/stack';
-import { useSessionState } from '../session/serviceHooks';
+import { useManagedPolicy, useSessionState } from '../session/serviceHooks';
 import { ScreenChromeContext, ToastHost, UserActivityContext, type ScreenChrome } from '../ui';
 import { useCover, type Cover } from './useCover';
 
@@ -34,6 +34,7 @@ export function ScreenLayout({ children }: { children: ReactElement }): ReactEle
   const isContentInFront = isFocused && !cover;
   const { recordActivity } = useLockService();
   const { demoSession } = useSessionState();
+  const { classification } = useManagedPolicy();
   const [routeScope] = useState({});
 
   const setStatusBarStyle = useCallback<ScreenChrome['setStatusBarStyle']>(
@@ -44,15 +45,15 @@ export function ScreenLayout({ children }: { children: ReactElement }): ReactEle
     () => ({
       topBanner: (
         <>
-          <ClassificationBanner edge="top" />
+          <ClassificationBanner classification={classification} edge="top" />
           <DemoBanner />
         </>
       ),
-      bottomBanner: <ClassificationBanner edge="bottom" />,
+      bottomBanner: <ClassificationBanner classification={classification} edge="bottom" />,
       toast: isContentInFront && <ToastHost />,
       setStatusBarStyle,
     }),
-    [isContentInFront, setStatusBarStyle],
+    [classification, isContentInFront, setStatusBarStyle],
   );
   const coverScreen = cover && (isFocused ? COVER_SCREENS[cover] : <CoverScreen />);
 

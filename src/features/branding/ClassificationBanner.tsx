@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Classification } from '../../config/managedPolicy';
-import { useManagedPolicy } from '../../session/serviceHooks';
 import { EdgeFill, MAX_BAR_TEXT_SCALE, Text } from '../../ui';
 
 /** The conventional marking colours. They are the same in both themes. */
@@ -13,8 +12,15 @@ const MARKINGS: Record<Classification, { label: string; backgroundColor: string;
     TS_SCI: { label: 'TOP SECRET//SCI', backgroundColor: '#fce83a', color: '#000000' },
   };
 
-export function ClassificationBanner({ edge }: { edge: 'top' | 'bottom' }): ReactElement | null {
-  const { classification } = useManagedPolicy();
+interface ClassificationBannerProps {
+  classification: Classification | undefined;
+  edge: 'top' | 'bottom';
+}
+
+export function ClassificationBanner({
+  classification,
+  edge,
+}: ClassificationBannerProps): ReactElement | null {
   if (!classification) {
     return null;
   }

@@ -10,7 +10,6 @@ const MARKS = {
   waiting: { icon: 'clockFilled', color: 'warning' },
   unknown: { icon: 'questionCircleFilled', color: 'warning' },
   failure: { icon: 'dismissCircleFilled', color: 'danger' },
-  skipped: { icon: 'subtractCircleFilled', color: 'textSecondary' },
 } as const;
 
 export interface RoleStatus {

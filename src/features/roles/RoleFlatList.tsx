@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { useAccountServices } from '../../session/serviceHooks';
 import { SectionHeader, SPACING, useTheme } from '../../ui';
@@ -21,9 +21,21 @@ interface RoleFlatListProps<Item> {
 export function RoleFlatList<Item extends RoleListItem>(
   props: RoleFlatListProps<Item>,
 ): ReactElement {
-  const { refresher } = useAccountServices();
+  const { activationResults, refresher } = useAccountServices();
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlatList<Item>>(null);
+
+  // Results appear above the list, where they would be out of sight after scrolling.
+  useEffect(
+    () =>
+      activationResults.store.subscribe(({ results }, previousState) => {
+        if (results.some((result) => !previousState.results.includes(result))) {
+          listRef.current?.scrollToOffset({ offset: 0 });
+        }
+      }),
+    [activationResults],
+  );
 
   function refreshRoles(): void {
     if (!isRefreshing) {
@@ -34,6 +46,7 @@ export function RoleFlatList<Item extends RoleListItem>(
 
   return (
     <FlatList
+      ref={listRef}
       testID="roleList"
       data={props.items}
       renderItem={({ item }) => (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useServices, useSessionState } from '../../session/serviceHooks';
 import { Screen, ScrollContent, SPACING, Text, useTheme } from '../../ui';
 import { useBranding } from '../branding/useBranding';
@@ -10,7 +11,7 @@ import { SignInPanel } from './SignInPanel';
 export function SignInScreen(): ReactElement {
   const { colors } = useTheme();
   const { appTitle, tagline } = useBranding();
-  const { auditLog } = useServices();
+  const hasAuditEntries = useStore(useServices().auditLog.checkpointStore).lastSeq > 0;
   const isSigningIn = useSessionState().currentSession?.status === 'signingIn';
 
   return (
@@ -27,7 +28,7 @@ export function SignInScreen(): ReactElement {
           {tagline}
         </Text>
       </ScrollContent>
-      {auditLog.getLastSeq() > 0 && !isSigningIn && (
+      {hasAuditEntries && !isSigningIn && (
         <View style={styles.corner}>
           <AuditLogButton />
         </View>

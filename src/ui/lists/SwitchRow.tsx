@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Switch } from 'react-native';
 import { useTheme } from '../theme/theme';
+import { UserActivityContext } from '../userActivity';
 import { ListRow, type ListRowProps } from './ListRow';
 
 interface SwitchRowProps extends Pick<
@@ -18,6 +19,7 @@ export function SwitchRow({
   ...rowProps
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
+  const recordActivity = use(UserActivityContext);
   return (
     <ListRow
       {...rowProps}
@@ -28,7 +30,10 @@ export function SwitchRow({
           disabled={isDisabled}
           trackColor={{ true: colors.brand, false: colors.stroke }}
           thumbColor={colors.white}
-          onValueChange={onChange}
+          onValueChange={(value) => {
+            recordActivity();
+            onChange(value);
+          }}
         />
       }
     />
