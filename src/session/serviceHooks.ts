@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { ManagedPolicy } from '../config/managedPolicy';
 import { createRequiredContext } from '../lib/createRequiredContext';
+import { useBatchedStore } from '../lib/useBatchedStore';
 import type { NetworkMonitor } from '../platform/device';
 import type { RoleCards } from '../roleRequests/cards/roleCards';
 import type { AccountServices } from './accountServices';
@@ -23,7 +24,7 @@ export function useManagedPolicy(): ManagedPolicy {
 }
 
 export function useRoleCards(): RoleCards {
-  return useStore(useAccountServices().cardStore);
+  return useBatchedStore(useAccountServices().cardStore);
 }
 
 export function useIsOnline(networkMonitor: NetworkMonitor): boolean {

@@ -67,3 +67,7 @@ export function formatList(items: readonly string[]): string {
 export function joinCaptions(parts: readonly (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}

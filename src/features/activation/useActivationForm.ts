@@ -2,7 +2,6 @@ import defaults from 'lodash/defaults';
 import max from 'lodash/max';
 import { useStore } from 'zustand';
 import type { ActivationDetails } from '../../directory/roles';
-import { defineRouteStore } from '../../navigation/routeStore';
 import {
   DEFAULT_DURATION_MINUTES,
   validateActivation,
@@ -18,6 +17,7 @@ import {
 } from './activationDraft';
 import { getActivationHistoryStore, type ActivationHistory } from './activationHistory';
 import { planActivation, type ActivationPlan } from './planActivation';
+import { useSheetStore } from './sheetStore';
 
 export interface ActivationForm {
   intent: ActivationIntent;
@@ -28,8 +28,6 @@ export interface ActivationForm {
   /** Returns the normalized details, or shows the errors and returns undefined. */
   submitForm(): ActivationDetails | undefined;
 }
-
-const useFormStore = defineRouteStore({ showsErrors: false });
 
 function getRememberedValues(
   { roles }: ActivationIntent,
@@ -44,13 +42,32 @@ function getRememberedValues(
   };
 }
 
+function describeDurationRefusal(
+  { refusedDurationMinutes }: ActivationIntent,
+  durationMinutes: number,
+  { limits }: ActivationPlan,
+): string | undefined {
+  if (refusedDurationMinutes === undefined) {
+    return undefined;
+  }
+  const refusalText = `Microsoft refused ${formatDuration(refusedDurationMinutes)}.`;
+  if (durationMinutes >= refusedDurationMinutes) {
+    return `${refusalText} Choose a shorter duration.`;
+  }
+  // The reloaded policy has shortened the value, which the user must not overlook.
+  return durationMinutes === limits.maxDurationMinutes
+    ? `${refusalText} The limit is ${formatDuration(durationMinutes)}.`
+    : undefined;
+}
+
 export function useActivationForm(): ActivationForm {
   const account = useAccountServices();
-  const formStore = useFormStore();
-  const { showsErrors } = useStore(formStore);
+  const sheetStore = useSheetStore();
+  const { showsErrors, submittedPlan } = useStore(sheetStore);
   const { intent, drafts } = useStore(getActivationDraftStore(account));
   const history = useStore(getActivationHistoryStore(account));
-  const plan = planActivation(intent, useRoleCards());
+  const cards = useRoleCards();
+  const plan = submittedPlan ?? planActivation(intent, cards);
 
   const values = defaults(
     {},
@@ -60,22 +77,19 @@ export function useActivationForm(): ActivationForm {
   );
   values.durationMinutes = Math.min(values.durationMinutes, plan.limits.maxDurationMinutes);
   const validation = validateActivation(values, plan.limits);
-  const { refusedDurationMinutes = Infinity } = intent;
 
   return {
     intent,
     plan,
     values,
     errors: {
-      ...(values.durationMinutes >= refusedDurationMinutes && {
-        durationMinutes: `Microsoft refused ${formatDuration(refusedDurationMinutes)}. Choose a shorter duration.`,
-      }),
+      durationMinutes: describeDurationRefusal(intent, values.durationMinutes, plan),
       ...(showsErrors && validation.errors),
     },
     updateValues: (changes) => editDraft(account, intent, changes),
 
     submitForm() {
-      formStore.setState({ showsErrors: true });
+      sheetStore.setState({ showsErrors: true });
       const { details } = validation;
       // The remembered ticket system means nothing without a number.
       return details && { ...details, ticketSystem: details.ticketNumber && details.ticketSystem };

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import type { ActivationDetails } from '../../directory/roles';
-import { defineRouteStore } from '../../navigation/routeStore';
 import { useAppNavigation } from '../../navigation/stack';
+import { waitForDelay } from '../../platform/clock';
 import { listElevatedCards } from '../../roleRequests/cards/roleCards';
 import type { CommandOutcome, RoleCommand } from '../../roleRequests/writing/roleCommand';
 import { useAccountServices, useServices } from '../../session/serviceHooks';
@@ -12,9 +12,8 @@ import { getRolesViewStore, showActiveSegment } from '../roles/rolesViewStore';
 import { discardDrafts, editDraft } from './activationDraft';
 import { recordActivation } from './activationHistory';
 import { capDuration, type ActivationTarget } from './planActivation';
+import { useSheetStore } from './sheetStore';
 import type { ActivationForm } from './useActivationForm';
-
-const useSubmissionStore = defineRouteStore({ isVerifying: false });
 
 export function useSubmitActivation(form: ActivationForm): {
   isVerifying: boolean;
@@ -23,13 +22,13 @@ export function useSubmitActivation(form: ActivationForm): {
   const { intent, plan } = form;
   const roles = plan.targets.map(({ role }) => role);
   const navigation = useAppNavigation();
-  const { haptics } = useServices().platform;
+  const { clock, haptics } = useServices().platform;
   const account = useAccountServices();
   const { activationResults, writer, writePath } = account;
   const lockService = useLockService();
   const reminderService = useReminderService();
   const showStepUpFailure = useStepUpFailureToast();
-  const submissionStore = useSubmissionStore();
+  const sheetStore = useSheetStore();
 
   function buildCommand(target: ActivationTarget, formDetails: ActivationDetails): RoleCommand {
     const { action, role } = target;
@@ -48,13 +47,18 @@ export function useSubmitActivation(form: ActivationForm): {
         };
   }
 
-  function handleVerification(details: ActivationDetails): void {
+  function addPendingResults(details: ActivationDetails): void {
     // Another role's failed renewal stays on screen until the user has dealt with it.
     activationResults.removeResults(({ isRenewal }) => !isRenewal);
     for (const role of roles) {
       const progress = { state: 'sending' } as const;
       activationResults.addResult({ role, details, isRenewal: plan.isRenewal, progress });
     }
+  }
+
+  async function closeSheet(details: ActivationDetails): Promise<void> {
+    // The transition renders synchronously. Waiting one turn lets the requests leave first.
+    await waitForDelay(clock, 0);
     recordActivation(account, roles, details);
     discardDrafts(account, roles);
     showActiveSegment(account);
@@ -88,16 +92,21 @@ export function useSubmitActivation(form: ActivationForm): {
   }
 
   async function sendActivation(details: ActivationDetails): Promise<void> {
-    submissionStore.setState({ isVerifying: true });
+    sheetStore.setState({ submittedPlan: plan });
     if (plan.isRenewal) {
       // The warning that a renewal has failed is a notification.
       await reminderService.requestPermission();
     }
+    let sheetClosure: Promise<void> | undefined;
     const result = await writePath.submitCommands({
       commands: plan.targets.map((target) => ({ writer, command: buildCommand(target, details) })),
-      onVerified: () => handleVerification(details),
+      onVerified() {
+        addPendingResults(details);
+        sheetClosure = closeSheet(details);
+      },
     });
-    submissionStore.setState({ isVerifying: false });
+    await sheetClosure;
+    sheetStore.setState({ submittedPlan: undefined });
     if (result.status === 'notVerified') {
       showStepUpFailure(result.stepUpResult);
       return;
@@ -110,12 +119,12 @@ export function useSubmitActivation(form: ActivationForm): {
   }
 
   return {
-    isVerifying: useStore(submissionStore).isVerifying,
+    isVerifying: useStore(sheetStore).submittedPlan !== undefined,
     submitActivation() {
       const details = form.submitForm();
       if (!details) {
         haptics.playFeedback('error');
-      } else if (!submissionStore.getState().isVerifying) {
+      } else if (!sheetStore.getState().submittedPlan) {
         void sendActivation(details);
       }
     },

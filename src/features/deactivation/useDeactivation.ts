@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import { useStore } from 'zustand';
+import { useBatchedStore } from '../../lib/useBatchedStore';
 import { defineRouteStore } from '../../navigation/routeStore';
 import { buildDropCommand } from '../../roleRequests/writing/roleCommand';
 import { useStepUpFailureToast } from '../lock/useStepUpFailureToast';
@@ -85,7 +85,7 @@ export function useDeactivation(): Deactivation {
   }
 
   return {
-    ...useStore(store),
+    ...useBatchedStore(store),
     startDeactivation(items, options) {
       if (store.getState().phase === 'confirming') {
         void runDeactivation(items, options);

@@ -1,5 +1,5 @@
-import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
+import { useBatchedStore } from '../../lib/useBatchedStore';
 import { memoizeByOwner } from '../../lib/memoizeByOwner';
 import type { ReadonlyStore } from '../../lib/store';
 import { listElevatedCards, type ElevatedCard } from '../../roleRequests/cards/roleCards';
@@ -31,5 +31,5 @@ const getSummaryStore = memoizeByOwner((sessionStore: ReadonlyStore<SessionState
 });
 
 export function useOrganisationSummaries(): readonly OrganisationSummary[] {
-  return useStore(getSummaryStore(useServices().sessionManager.store));
+  return useBatchedStore(getSummaryStore(useServices().sessionManager.store));
 }

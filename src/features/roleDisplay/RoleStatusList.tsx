@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { RoleCard } from '../../roleRequests/cards/roleCards';
 import { Divider, ErrorDetails, Icon, SPACING, Text, useTheme } from '../../ui';
 import { describeScope } from './describeRole';
+import { memoByValue } from './memoByValue';
 import { RoleHeading } from './RoleHeading';
 
 const MARKS = {
@@ -24,7 +25,13 @@ export interface RoleStatusRow extends RoleStatus {
   card: RoleCard;
 }
 
-function StatusRow({ card, mark, label, message, details }: RoleStatusRow): ReactElement {
+const StatusRow = memoByValue(function StatusRow({
+  card,
+  mark,
+  label,
+  message,
+  details,
+}: RoleStatusRow): ReactElement {
   const { colors } = useTheme();
   const appearance = mark === undefined || mark === 'busy' ? undefined : MARKS[mark];
   return (
@@ -50,7 +57,7 @@ function StatusRow({ card, mark, label, message, details }: RoleStatusRow): Reac
       )}
     </View>
   );
-}
+});
 
 /** One row for each role of a request: what will happen to it, or what did. */
 export function RoleStatusList({ rows }: { rows: readonly RoleStatusRow[] }): ReactElement {

@@ -89,6 +89,12 @@ describe('a maximum that was lowered after it was read', () => {
     expect(screen.getByText('The duration is too long')).toBeVisible();
   });
 
+  test('is marked on the duration field of the retry', async () => {
+    await pressButton('Try again');
+
+    expect(screen.getByText('Microsoft refused 8 h. The limit is 3 h.')).toBeVisible();
+  });
+
   test('limits the form when it opens again', async () => {
     await openActivateSheet(ROLE_NAME);
 

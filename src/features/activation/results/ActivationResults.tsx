@@ -1,6 +1,6 @@
 import partition from 'lodash/partition';
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useBatchedStore } from '../../../lib/useBatchedStore';
 import { useAccountServices, useRoleCards } from '../../../session/serviceHooks';
 import { useToaster } from '../../../ui';
 import { buildResultToast, summarizeFailedResults } from './describeActivationResults';
@@ -11,7 +11,7 @@ import { isResultStale } from './resultRules';
 /** A success is a toast. A failure stays above the list until it is dismissed or becomes stale. */
 export function ActivationResults(): ReactElement {
   const { store, removeResults } = useAccountServices().activationResults;
-  const { results } = useStore(store);
+  const { results } = useBatchedStore(store);
   const cards = useRoleCards();
   const { showToast } = useToaster();
   const [renewals, activations] = useMemo(() => {

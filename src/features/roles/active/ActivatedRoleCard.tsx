@@ -13,6 +13,7 @@ import {
 import { useOpenActivation } from '../../activation/activationDraft';
 import { useDeactivationReminder } from '../../reminders/useDeactivationReminder';
 import { describeRole, describeScope } from '../../roleDisplay/describeRole';
+import { memoByValue } from '../../roleDisplay/memoByValue';
 import { RoleHeading } from '../../roleDisplay/RoleHeading';
 import { cardStyles } from './cardStyles';
 import { CountdownBar, CountdownText } from './Countdown';
@@ -80,7 +81,10 @@ function CardButtons({ card, isOffline }: ActivatedRoleCardProps): ReactElement 
   );
 }
 
-export function ActivatedRoleCard({ card, isOffline }: ActivatedRoleCardProps): ReactElement {
+export const ActivatedRoleCard = memoByValue(function ActivatedRoleCard({
+  card,
+  isOffline,
+}: ActivatedRoleCardProps): ReactElement {
   const { role, state, startTimeMs, endTimeMs, isEndingSoon, deactivatableTimeMs } = card;
   const account = useAccountServices();
   const setReminder = useDeactivationReminder();
@@ -127,4 +131,4 @@ export function ActivatedRoleCard({ card, isOffline }: ActivatedRoleCardProps): 
       )}
     </Card>
   );
-}
+});

@@ -3,10 +3,15 @@ import type { AssignedCard } from '../../../roleRequests/cards/roleCards';
 import { Badge, Card } from '../../../ui';
 import { formatDate, joinCaptions } from '../../../ui/format';
 import { describeScope } from '../../roleDisplay/describeRole';
+import { memoByValue } from '../../roleDisplay/memoByValue';
 import { RoleHeading } from '../../roleDisplay/RoleHeading';
 import { cardStyles } from './cardStyles';
 
-export function AssignedRoleCard({ card }: { card: AssignedCard }): ReactElement {
+export const AssignedRoleCard = memoByValue(function AssignedRoleCard({
+  card,
+}: {
+  card: AssignedCard;
+}): ReactElement {
   const { role, endTimeMs, isInherited } = card;
   const label = endTimeMs === undefined ? 'Permanent' : `Until ${formatDate(endTimeMs)}`;
   return (
@@ -18,4 +23,4 @@ export function AssignedRoleCard({ card }: { card: AssignedCard }): ReactElement
       />
     </Card>
   );
-}
+});

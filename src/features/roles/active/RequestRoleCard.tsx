@@ -7,6 +7,7 @@ import { Badge, Button, Card, Text, type BadgeProps } from '../../../ui';
 import { formatDayAndTime, joinCaptions } from '../../../ui/format';
 import { describeRequestFailure } from '../../errors/describeRequestFailure';
 import { describeRole, describeScope, describeScopeBriefly } from '../../roleDisplay/describeRole';
+import { memoByValue } from '../../roleDisplay/memoByValue';
 import { RoleHeading } from '../../roleDisplay/RoleHeading';
 import { cardStyles } from './cardStyles';
 
@@ -33,7 +34,9 @@ function describeUnconfirmed({
   return failure && `${describeRequestFailure(failure).title}. The role may be active. ${nextStep}`;
 }
 
-export function RequestRoleCard(props: RequestRoleCardProps): ReactElement {
+export const RequestRoleCard = memoByValue(function RequestRoleCard(
+  props: RequestRoleCardProps,
+): ReactElement {
   const { card, isOffline } = props;
   const { role, state, localId, createdTimeMs, startTimeMs } = card;
   const navigation = useAppNavigation();
@@ -74,4 +77,4 @@ export function RequestRoleCard(props: RequestRoleCardProps): ReactElement {
       </View>
     </Card>
   );
-}
+});

@@ -1,11 +1,11 @@
 import xor from 'lodash/xor';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { EligibleCard } from '../../../roleRequests/cards/roleCards';
 import { useAccountServices, useServices } from '../../../session/serviceHooks';
 import { Checkmark, createThemedStyles, RADIUS, SPACING, Text, Touchable } from '../../../ui';
-import { formatDuration, joinCaptions } from '../../../ui/format';
+import { formatDuration, joinCaptions, preventWrapping } from '../../../ui/format';
 import { useOpenActivation } from '../../activation/activationDraft';
 import {
   describeEligibilityEnd,
@@ -13,6 +13,7 @@ import {
   describeRole,
   describeScopeBriefly,
 } from '../../roleDisplay/describeRole';
+import { memoByValue } from '../../roleDisplay/memoByValue';
 import { RoleHeading } from '../../roleDisplay/RoleHeading';
 import { getRolesViewStore } from '../rolesViewStore';
 import { toggleFavourite } from './favourites';
@@ -41,7 +42,8 @@ function EligibleHeading({
       role={card.role}
       caption={joinCaptions([
         describeScopeBriefly(card),
-        maxDurationMinutes !== undefined && `up to ${formatDuration(maxDurationMinutes)}`,
+        maxDurationMinutes !== undefined &&
+          preventWrapping(`up to ${formatDuration(maxDurationMinutes)}`),
       ])}
       note={note === '' ? undefined : note}
       noteColor={eligibilityEnd === undefined ? 'textSecondary' : 'warning'}
@@ -51,7 +53,7 @@ function EligibleHeading({
 }
 
 /** The whole row is the button, so the pill inside it is only its label. */
-export const EligibleRow = memo(function EligibleRow({ card, isOffline }: EligibleRowProps) {
+export const EligibleRow = memoByValue(function EligibleRow({ card, isOffline }: EligibleRowProps) {
   const styles = useStyles();
   const { haptics } = useServices().platform;
   const account = useAccountServices();
