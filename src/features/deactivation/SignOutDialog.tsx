@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/stack';
 import { useIsOnline, useServices } from '../../session/serviceHooks';
-import { Button, SPACING } from '../../ui';
+import { Button } from '../../ui';
 import { useUnlockMethod } from '../lock/useUnlockMethod';
 import { useOrganisationSummaries } from '../organisations/useOrganisationSummaries';
 import { DeactivationDialog } from './DeactivationDialog';
@@ -80,7 +79,7 @@ export function SignOutDialog({ navigation, route }: ScreenProps<'SignOut'>): Re
     },
     body: <DeactivationList items={items} describeItem={describePlannedItem} />,
     buttons: (
-      <View style={styles.buttons}>
+      <>
         <Button
           label={texts.deactivateFirst}
           icon={unlockMethod.icon}
@@ -91,7 +90,7 @@ export function SignOutDialog({ navigation, route }: ScreenProps<'SignOut'>): Re
           }
         />
         {actAnywayButton}
-      </View>
+      </>
     ),
   } as const;
 
@@ -103,7 +102,3 @@ export function SignOutDialog({ navigation, route }: ScreenProps<'SignOut'>): Re
     />
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { gap: SPACING.s },
-});

@@ -20,7 +20,7 @@ export function LockSetupScreen(): ReactElement {
         </ButtonBar>
       }
     >
-      <ScrollContent>
+      <ScrollContent hasOverflowDivider>
         <View style={styles.heading}>
           <StatusMessage
             size="large"

@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/stack';
 import {
   useIsOnline,
@@ -8,7 +7,7 @@ import {
   useSessionState,
 } from '../../session/serviceHooks';
 import { listTenantAccounts, selectCurrentAccount } from '../../session/sessionState';
-import { Button, ListSection, Sheet, SPACING, StatusMessage } from '../../ui';
+import { Button, ListSection, Sheet, StatusMessage } from '../../ui';
 import { resetSetupDraft } from '../setup/setupDraft';
 import { OrganisationRow } from './OrganisationRow';
 import { useOrganisationSummaries } from './useOrganisationSummaries';
@@ -58,7 +57,7 @@ export function OrganisationsSheet({ navigation }: ScreenProps<'Organisations'>)
     <Sheet
       title="Organisations"
       buttons={
-        <View style={styles.buttons}>
+        <>
           {canDeactivateAll && (
             <Button
               label="Deactivate all"
@@ -71,7 +70,7 @@ export function OrganisationsSheet({ navigation }: ScreenProps<'Organisations'>)
           {!isLoginLocked && (
             <Button label="Add organisation" icon="add" onPress={openAddOrganisation} />
           )}
-        </View>
+        </>
       }
       onClose={navigation.goBack}
     >
@@ -97,7 +96,3 @@ export function OrganisationsSheet({ navigation }: ScreenProps<'Organisations'>)
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { gap: SPACING.s },
-});

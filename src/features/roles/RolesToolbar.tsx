@@ -7,6 +7,7 @@ import { useAccountServices, useRoleCards } from '../../session/serviceHooks';
 import { Button, MAX_BAR_TEXT_SCALE, Text, Toolbar } from '../../ui';
 import { formatCount, formatDayAndTime } from '../../ui/format';
 import { useOpenActivation } from '../activation/activationDraft';
+import { useOrganisationSummaries } from '../organisations/useOrganisationSummaries';
 import { useTickedValue } from '../roleDisplay/useTickedValue';
 import { getRolesViewStore } from './rolesViewStore';
 
@@ -30,6 +31,11 @@ export function RolesToolbar({ refreshTimeMs, isOffline }: RolesToolbarProps): R
   const navigation = useAppNavigation();
   const openActivation = useOpenActivation();
   const cards = useRoleCards();
+  const isAnyOrganisationElevated = useOrganisationSummaries().some(
+    ({ elevatedCards }) => elevatedCards.length > 0,
+  );
+  // The demo account belongs to no organisation.
+  const canDeactivateAll = isAnyOrganisationElevated || listElevatedCards(cards).length > 0;
   const viewStore = getRolesViewStore(useAccountServices());
   const segment = useStore(viewStore, (view) => view.segment);
   const selectedRoleKeys = useStore(viewStore, (view) => view.selectedRoleKeys);
@@ -61,7 +67,7 @@ export function RolesToolbar({ refreshTimeMs, isOffline }: RolesToolbarProps): R
   return (
     <Toolbar>
       <RefreshTimeLabel refreshTimeMs={refreshTimeMs} />
-      {segment === 'active' && listElevatedCards(cards).length > 0 && (
+      {segment === 'active' && canDeactivateAll && (
         <Button
           label="Deactivate all"
           icon="shieldDismiss"

@@ -8,12 +8,15 @@ import {
   AppMark,
   Button,
   ButtonBar,
+  Notice,
   Screen,
   ScrollContent,
   SPACING,
   Text,
   TextLink,
 } from '../../ui';
+import { formatList } from '../../ui/format';
+import { useOrganisationSummaries } from '../organisations/useOrganisationSummaries';
 import { useSetupForm } from './setupDraft';
 import { SetupFields } from './SetupFields';
 
@@ -27,6 +30,9 @@ export function SetupScreen(): ReactElement {
   const form = useSetupForm(
     organisation ? getManagedConfig(policy, organisation) : policy.tenantConfig,
   );
+  const elevatedRoleNames = useOrganisationSummaries()
+    .filter((summary) => summary.organisation.id === organisation?.id)
+    .flatMap(({ elevatedCards }) => elevatedCards.map(({ role }) => role.displayName));
 
   function saveConfig(): void {
     const config = form.submitForm();
@@ -49,7 +55,7 @@ export function SetupScreen(): ReactElement {
         </ButtonBar>
       }
     >
-      <ScrollContent>
+      <ScrollContent hasOverflowDivider>
         <View style={styles.markRow}>
           <AppMark size={60} />
           {organisation && <TextLink label="Cancel" onPress={navigation.goBack} />}
@@ -62,6 +68,13 @@ export function SetupScreen(): ReactElement {
             Enter the IDs from your organisation’s app registration. You only do this once.
           </Text>
         </View>
+        {elevatedRoleNames.length > 0 && (
+          <Notice
+            tone="warning"
+            title="Different IDs sign you out"
+            message={`That doesn’t deactivate ${formatList(elevatedRoleNames)}.`}
+          />
+        )}
         <SetupFields form={form} onSubmit={saveConfig} />
       </ScrollContent>
     </Screen>

@@ -9,7 +9,7 @@ export function ButtonBar({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   bar: {
-    gap: SPACING.xs,
+    gap: SPACING.s,
     paddingHorizontal: SPACING.l,
     paddingTop: SPACING.s,
     paddingBottom: SPACING.m,

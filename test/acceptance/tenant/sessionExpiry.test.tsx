@@ -124,3 +124,12 @@ describe('a revoked session', () => {
     });
   });
 });
+
+test('Setup names the roles that stay active if an expired account changes its IDs', async () => {
+  app.cloud.revokeSessions();
+  await pullToRefresh();
+
+  await pressButton('Change');
+
+  expect(screen.getByText('That doesn’t deactivate User Administrator.')).toBeVisible();
+});
