@@ -20,12 +20,14 @@ export interface DirectoryApi {
   /** Can hold several rows for one role, one for each path to the eligibility. */
   listEligibleRoles(kind: RoleKind): Promise<readonly EligibleRole[]>;
   listActiveRoles(kind: RoleKind): Promise<readonly ActiveRole[]>;
-  /** Requests that have not reached a terminal status. */
+  /** Activations and deactivations that have not reached a terminal status. */
   listOpenRequests(kind: RoleKind): Promise<readonly ScheduleRequest[]>;
   /** Every request for target, whatever its status. */
   listRequestHistory(target: RoleTarget): Promise<readonly ScheduleRequest[]>;
+  /** Covers every role of the tenant, eligible or not: about 7 KB for each of about 130 roles. */
   listDirectoryRolePolicies(): Promise<PoliciesByKey>;
-  listGroupPolicies(groupId: string): Promise<PoliciesByKey>;
+  /** The policy of one directory role, or the two policies of one group. */
+  listTargetPolicies(target: RoleTarget): Promise<PoliciesByKey>;
   /** Omits the scopes whose names the token may not read. */
   listScopeNames(targets: readonly DirectoryRoleTarget[]): Promise<ScopeNamesById>;
   activateRole(target: RoleTarget, details: ActivationDetails): Promise<ScheduleRequest>;

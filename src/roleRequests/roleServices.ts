@@ -7,7 +7,6 @@ import type { Platform } from '../platform/platform';
 import type { JsonStorage } from '../storage/jsonStorage';
 import type { RoleCards } from './cards/roleCards';
 import { createRoleCardStore } from './cards/roleCardStore';
-import { enforceRetryAfter } from './catalog/enforceRetryAfter';
 import { createRoleCatalog, type RoleCatalog } from './catalog/roleCatalog';
 import { createRoleMetadataCache, type RoleMetadata } from './catalog/roleMetadata';
 import { createRoleRefresher, type RoleRefresher } from './catalog/roleRefresher';
@@ -40,13 +39,11 @@ export interface RoleServicesOptions {
   signInWithClaims: RoleWriter['signInWithClaims'];
 }
 
-export function createRoleServices(accountOptions: RoleServicesOptions): RoleServices {
-  const { clock } = accountOptions.platform;
-  const directoryApi = enforceRetryAfter(accountOptions.directoryApi, clock);
-  const options = { ...accountOptions, directoryApi };
+export function createRoleServices(options: RoleServicesOptions): RoleServices {
+  const { clock } = options.platform;
   const tracker = createRequestTracker(options.storage, options.auditWriter);
   const catalog = createRoleCatalog({ ...options, clock, tracker });
-  const metadataCache = createRoleMetadataCache(directoryApi, options.storage);
+  const metadataCache = createRoleMetadataCache(options.directoryApi, options.storage, clock);
   const cardStore = createRoleCardStore({ ...options, catalog, metadataCache, tracker });
   const refresher = createRoleRefresher({ ...options, catalog, metadataCache, tracker, cardStore });
   const writer = createRoleWriter({ ...options, catalog, tracker, cardStore, refresher });

@@ -11,6 +11,7 @@ import { DirectoryError } from '../directoryError';
 import type { ServerClock } from '../serverClock';
 import { parsePage } from './graphSchemas';
 import { parseGraphFailure, parseRetryAfterSeconds } from './parseGraphFailure';
+import { createReadThrottle } from './readThrottle';
 
 /** Authenticated JSON requests to Graph v1.0. Methods reject with DirectoryError. */
 export interface GraphClient {
@@ -50,6 +51,7 @@ export function createGraphClient(options: GraphClientOptions): GraphClient {
   const { clock, httpClient, serverClock, getAccessToken, onUnauthorized } = options;
   const originPrefix = `https://${options.graphHost}/`;
   const buildUrl = (path: string): string => `${originPrefix}v1.0${path}`;
+  const readThrottle = createReadThrottle(clock);
 
   async function sendAttempt(
     { method, url, body }: GraphRequest,
@@ -89,12 +91,21 @@ export function createGraphClient(options: GraphClientOptions): GraphClient {
     deadlineMs: number,
     rejectedToken?: string,
   ): Promise<{ response: HttpResponse; accessToken: string }> {
+    const latestAttemptTimeMs = deadlineMs - MIN_ATTEMPT_MS;
     for (let retryIndex = 0; ; retryIndex += 1) {
+      // A write never waits for another request, so that the app cannot block a deactivation.
+      if (request.method === 'GET') {
+        await readThrottle.waitUntilUnblocked(latestAttemptTimeMs);
+      }
       // The token is requested for each attempt, so that nothing is sent after a sign-out.
       const accessToken = await getAccessToken(rejectedToken);
       const response = await sendAttempt(request, accessToken, deadlineMs);
-      const delayMs = (parseRetryAfterSeconds(response) ?? 2 ** retryIndex) * MS_PER_SECOND;
-      const fitsDeadline = clock.getMonotonicTimeMs() + delayMs + MIN_ATTEMPT_MS <= deadlineMs;
+      const delaySeconds = parseRetryAfterSeconds(response) ?? 2 ** retryIndex;
+      if (response.status === 429) {
+        readThrottle.blockReads(delaySeconds);
+      }
+      const delayMs = delaySeconds * MS_PER_SECOND;
+      const fitsDeadline = clock.getMonotonicTimeMs() + delayMs <= latestAttemptTimeMs;
       if (!isRetryable(request, response) || !fitsDeadline) {
         return { response, accessToken };
       }
@@ -120,6 +131,8 @@ export function createGraphClient(options: GraphClientOptions): GraphClient {
     const failure = parseGraphFailure(response);
     if (failure.code === 'signInRequired') {
       onUnauthorized();
+    } else if (failure.code === 'throttled') {
+      readThrottle.blockReads(failure.retryAfterSeconds);
     }
     throw new DirectoryError(failure, { isOutcomeUnknown: failure.code === 'serviceUnavailable' });
   }

@@ -2,16 +2,24 @@ import type { RequestSchedule } from '@microsoft/microsoft-graph-types';
 import { serialize as serializeIsoDuration } from 'tinyduration';
 import { MINUTES_PER_HOUR } from '../../lib/time';
 import type { DirectoryApi, PoliciesByKey } from '../directoryApi';
-import { requireDirectoryError } from '../directoryError';
-import { getRoleKey, type RoleKind, type RoleTarget, type ScheduleRequest } from '../roles';
+import { DirectoryError, requireDirectoryError } from '../directoryError';
+import { getRoleKey, type RoleTarget, type ScheduleRequest } from '../roles';
 import { CLOCK_TOLERANCE_MS, type ServerClock } from '../serverClock';
 import type { GraphClient } from './graphClient';
+import { parseValidRows } from './graphSchemas';
 import { listScopeNames } from './listScopeNames';
 import { appendQuery, buildCurrentUserPath, quoteODataString, type ODataQuery } from './odata';
 import { parsePolicies } from './parsePolicies';
-import { parseActiveRole, parseEligibleRole, parseScheduleRequest } from './parseSchedules';
 import {
+  isOpenSelfRequest,
+  parseActiveRole,
+  parseEligibleRole,
+  parseScheduleRequest,
+} from './parseSchedules';
+import {
+  buildPolicyFilter,
   buildTargetFilter,
+  DIRECTORY_POLICY_FILTER,
   PIM_RESOURCES,
   serializeTarget,
   type ScheduleRequestBody,
@@ -21,12 +29,6 @@ import {
 const OPEN_REQUEST_FILTER = ['Provisioned', 'Revoked', 'Canceled', 'Denied', 'Failed']
   .map((status) => `status ne ${quoteODataString(status)}`)
   .join(' and ');
-
-const OPEN_STATUSES: readonly ScheduleRequest['status'][] = [
-  'pendingApproval',
-  'granted',
-  'provisioning',
-];
 
 function buildSchedule(serverClock: ServerClock, durationMinutes: number): RequestSchedule {
   const hours = Math.floor(durationMinutes / MINUTES_PER_HOUR);
@@ -57,14 +59,9 @@ export function createGraphDirectoryApi(
     }
   }
 
-  async function listRequests(kind: RoleKind, $filter: string): Promise<ScheduleRequest[]> {
-    const rows = await listOwnRows(PIM_RESOURCES[kind].requestPath, { $filter });
-    return rows.map((row) => parseScheduleRequest(kind, row));
-  }
-
-  async function listPolicies(scopeId: string, scopeType: string): Promise<PoliciesByKey> {
+  async function listPolicies($filter: string): Promise<PoliciesByKey> {
     const path = appendQuery('/policies/roleManagementPolicyAssignments', {
-      $filter: `scopeId eq ${quoteODataString(scopeId)} and scopeType eq '${scopeType}'`,
+      $filter,
       $expand: 'policy($expand=rules)',
     });
     return parsePolicies(await graphClient.listRows(path));
@@ -84,28 +81,38 @@ export function createGraphDirectoryApi(
     async listEligibleRoles(kind) {
       const { eligibilityPath, nameExpansion } = PIM_RESOURCES[kind];
       const rows = await listOwnRows(eligibilityPath, { $expand: nameExpansion });
-      return rows.map((row) => parseEligibleRole(kind, row));
+      const eligibleRoles = parseValidRows(rows, (row) => parseEligibleRole(kind, row));
+      // An empty result would be presented as an account without eligible roles.
+      if (eligibleRoles.length === 0 && rows.length > 0) {
+        throw new DirectoryError({ code: 'malformedResponse' });
+      }
+      return eligibleRoles;
     },
 
     async listActiveRoles(kind) {
       const { assignmentPath, nameExpansion } = PIM_RESOURCES[kind];
       const rows = await listOwnRows(assignmentPath, { $expand: nameExpansion });
+      // A malformed row fails the list, because omitting it would hide privilege.
       return rows.map((row) => parseActiveRole(kind, row));
     },
 
     async listOpenRequests(kind) {
-      const requests = await listRequests(kind, OPEN_REQUEST_FILTER);
-      return requests.filter((request) => OPEN_STATUSES.includes(request.status));
+      const { requestPath } = PIM_RESOURCES[kind];
+      const rows = await listOwnRows(requestPath, { $filter: OPEN_REQUEST_FILTER });
+      return rows.filter(isOpenSelfRequest).map((row) => parseScheduleRequest(kind, row));
     },
 
     async listRequestHistory(target) {
-      const requests = await listRequests(target.kind, buildTargetFilter(target));
+      const { requestPath } = PIM_RESOURCES[target.kind];
+      const rows = await listOwnRows(requestPath, { $filter: buildTargetFilter(target) });
+      // An omitted request that grants privilege is still among the open requests or active roles.
+      const requests = parseValidRows(rows, (row) => parseScheduleRequest(target.kind, row));
       return requests.filter((request) => request.role.key === getRoleKey(target));
     },
 
-    listDirectoryRolePolicies: () => listPolicies('/', 'DirectoryRole'),
+    listDirectoryRolePolicies: () => listPolicies(DIRECTORY_POLICY_FILTER),
 
-    listGroupPolicies: (groupId) => listPolicies(groupId, 'Group'),
+    listTargetPolicies: (target) => listPolicies(buildPolicyFilter(target)),
 
     listScopeNames: (targets) => listScopeNames(graphClient, targets),
 

@@ -2,7 +2,7 @@
 import Joi from 'joi';
 import { parse as parseIsoDuration } from 'tinyduration';
 import { MINUTES_PER_HOUR } from '../../lib/time';
-import { DirectoryError } from '../directoryError';
+import { DirectoryError, requireDirectoryError } from '../directoryError';
 
 interface Page {
   value: unknown[];
@@ -51,6 +51,21 @@ export function createParser<Value>(schema: Joi.ObjectSchema<Value>): (body: unk
     }
     return result.value;
   };
+}
+
+/** Omits each row for which parseRow throws DirectoryError. */
+export function parseValidRows<Value>(
+  rows: readonly unknown[],
+  parseRow: (row: unknown) => Value,
+): Value[] {
+  return rows.flatMap((row) => {
+    try {
+      return [parseRow(row)];
+    } catch (error) {
+      requireDirectoryError(error);
+      return [];
+    }
+  });
 }
 
 export const parsePage = createParser(

@@ -4,7 +4,7 @@ import type { ScopeNamesById } from '../directoryApi';
 import { isTransientFailure, requireDirectoryError } from '../directoryError';
 import { getDirectoryScope, type DirectoryRoleTarget } from '../roles';
 import type { GraphClient } from './graphClient';
-import { createParser, NAMED_OBJECT, OPTIONAL_TEXT } from './graphSchemas';
+import { createParser, NAMED_OBJECT, OPTIONAL_TEXT, parseValidRows } from './graphSchemas';
 import { appendQuery, buildCurrentUserPath } from './odata';
 import { PIM_RESOURCES } from './pimResources';
 
@@ -36,7 +36,7 @@ function ignoreRefusal(error: unknown): ScopeRow[] {
 async function readExpandedScopes(graphClient: GraphClient): Promise<ScopeRow[]> {
   const { eligibilityPath } = PIM_RESOURCES.directoryRole;
   const path = buildCurrentUserPath(eligibilityPath, { $expand: 'directoryScope' });
-  return (await graphClient.listRows(path)).map(parseScopeRow);
+  return parseValidRows(await graphClient.listRows(path), parseScopeRow);
 }
 
 async function readScopeObject(

@@ -1,14 +1,21 @@
 import Joi from 'joi';
+import get from 'lodash/get';
 import type { PoliciesByKey } from '../directoryApi';
 import { getPolicyKey, type RolePolicy, type RoleTarget } from '../roles';
-import { createParser, OPTIONAL_DURATION, OPTIONAL_TEXT, REQUIRED_TEXT } from './graphSchemas';
+import {
+  createParser,
+  OPTIONAL_DURATION,
+  OPTIONAL_TEXT,
+  parseValidRows,
+  REQUIRED_TEXT,
+} from './graphSchemas';
 
 interface AssignmentRow {
   scopeId: string;
   scopeType: string;
   /** For a group, `member` or `owner`. */
   roleDefinitionId: string;
-  policy?: { rules?: { id?: unknown }[] };
+  policy: { rules: unknown[] };
 }
 
 /** The union of the fields of the four rules that govern self-activation. */
@@ -25,7 +32,7 @@ const parseAssignmentRow = createParser(
     scopeId: REQUIRED_TEXT,
     scopeType: REQUIRED_TEXT.lowercase(),
     roleDefinitionId: REQUIRED_TEXT.lowercase(),
-    policy: Joi.object({ rules: Joi.array().items(Joi.object()).empty(null) }).empty(null),
+    policy: Joi.object({ rules: Joi.array().min(1).required() }).required(),
   }),
 );
 
@@ -39,10 +46,10 @@ const parseRule = createParser(
   }),
 );
 
-function parsePolicy(rules: readonly { id?: unknown }[]): RolePolicy {
+function parsePolicy(rules: readonly unknown[]): RolePolicy {
   // A policy also holds rules of the same types for administrators' assignments.
   const findEndUserRule = (ruleType: string): PolicyRule =>
-    parseRule(rules.find(({ id }) => id === `${ruleType}_EndUser_Assignment`) ?? {});
+    parseRule(rules.find((rule) => get(rule, 'id') === `${ruleType}_EndUser_Assignment`) ?? {});
 
   const { maximumDuration = 0 } = findEndUserRule('Expiration');
   const { enabledRules = [] } = findEndUserRule('Enablement');
@@ -67,13 +74,12 @@ function getTarget({ scopeId, scopeType, roleDefinitionId }: AssignmentRow): Rol
   return { kind: 'group', groupId: scopeId, accessId };
 }
 
-/** Omits an assignment whose rules are not expanded, so that its policy remains unknown. */
+function parsePolicyEntry(row: unknown): [policyKey: string, policy: RolePolicy] {
+  const assignment = parseAssignmentRow(row);
+  return [getPolicyKey(getTarget(assignment)), parsePolicy(assignment.policy.rules)];
+}
+
+/** Omits an assignment that is malformed or has no rules, so that only its policy is unknown. */
 export function parsePolicies(rows: readonly unknown[]): PoliciesByKey {
-  const policies: Record<string, RolePolicy> = {};
-  for (const assignment of rows.map(parseAssignmentRow)) {
-    if (assignment.policy?.rules?.length) {
-      policies[getPolicyKey(getTarget(assignment))] = parsePolicy(assignment.policy.rules);
-    }
-  }
-  return policies;
+  return Object.fromEntries(parseValidRows(rows, parsePolicyEntry));
 }

@@ -25,8 +25,6 @@ interface InstanceRow {
 
 interface RequestRow {
   id: string;
-  action: string;
-  status: string;
   approvalId?: string;
   createdDateTime?: number;
   completedDateTime?: number;
@@ -46,11 +44,16 @@ const parseInstanceRow = createParser(
   }),
 );
 
+const parseRequestEnums = createParser(
+  Joi.object<{ action: string; status: string }>({
+    action: REQUIRED_TEXT.lowercase(),
+    status: REQUIRED_TEXT.lowercase(),
+  }),
+);
+
 const parseRequestRow = createParser(
   Joi.object<RequestRow>({
     id: REQUIRED_TEXT,
-    action: REQUIRED_TEXT.lowercase(),
-    status: REQUIRED_TEXT.lowercase(),
     approvalId: OPTIONAL_TEXT,
     createdDateTime: OPTIONAL_TIMESTAMP,
     completedDateTime: OPTIONAL_TIMESTAMP,
@@ -79,6 +82,12 @@ const STATUSES = new Map<string, ScheduleRequestStatus>([
   ['timedout', 'failed'],
   ['invalid', 'failed'],
 ]);
+
+const OPEN_STATUSES: readonly ScheduleRequestStatus[] = [
+  'pendingApproval',
+  'granted',
+  'provisioning',
+];
 
 const ACTIONS = new Map<string, ScheduleRequest['action']>([
   ['selfactivate', 'activate'],
@@ -117,13 +126,23 @@ function getEndTimeMs({ scheduleInfo = {} }: RequestRow): number | undefined {
   return startDateTime + duration * MS_PER_MINUTE;
 }
 
+function parseActionAndStatus(row: unknown): Pick<ScheduleRequest, 'action' | 'status'> {
+  const { action, status } = parseRequestEnums(row);
+  return { action: ACTIONS.get(action) ?? 'other', status: STATUSES.get(status) ?? 'provisioning' };
+}
+
+/** Reads no other field, so that a finished or an administrator's request cannot fail a list. */
+export function isOpenSelfRequest(row: unknown): boolean {
+  const { action, status } = parseActionAndStatus(row);
+  return action !== 'other' && OPEN_STATUSES.includes(status);
+}
+
 export function parseScheduleRequest(kind: RoleKind, row: unknown): ScheduleRequest {
   const request = parseRequestRow(row);
   return {
     id: request.id,
     role: PIM_RESOURCES[kind].parseRole(row),
-    action: ACTIONS.get(request.action) ?? 'other',
-    status: STATUSES.get(request.status) ?? 'provisioning',
+    ...parseActionAndStatus(row),
     hasApprovalStage: request.approvalId !== undefined,
     createdTimeMs: request.createdDateTime,
     completedTimeMs: request.completedDateTime,

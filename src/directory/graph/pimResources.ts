@@ -104,3 +104,11 @@ export function buildTargetFilter(target: RoleTarget): string {
     ? `groupId eq ${quoteODataString(target.groupId)}`
     : `roleDefinitionId eq ${quoteODataString(target.roleDefinitionId)}`;
 }
+
+export const DIRECTORY_POLICY_FILTER = "scopeId eq '/' and scopeType eq 'DirectoryRole'";
+
+export function buildPolicyFilter(target: RoleTarget): string {
+  return target.kind === 'group'
+    ? `scopeId eq ${quoteODataString(target.groupId)} and scopeType eq 'Group'`
+    : `${DIRECTORY_POLICY_FILTER} and ${buildTargetFilter(target)}`;
+}

@@ -1,10 +1,11 @@
-import uniq from 'lodash/uniq';
+import isEqual from 'lodash/isEqual';
 import uniqBy from 'lodash/uniqBy';
 import pLimit from 'p-limit';
 import type { DirectoryApi, PoliciesByKey, ScopeNamesById } from '../../directory/directoryApi';
 import { requireDirectoryError } from '../../directory/directoryError';
 import type { RoleTarget } from '../../directory/roles';
 import type { ReadonlyStore } from '../../lib/store';
+import type { Clock } from '../../platform/clock';
 import { createPersistedStore, type JsonStorage } from '../../storage/jsonStorage';
 import { CACHE_KEY_PREFIX } from './roleLists';
 
@@ -16,8 +17,11 @@ export interface RoleMetadata {
 /** Caches what the lists do not wait for. A failed read leaves the cache as it was. */
 export interface RoleMetadataCache {
   store: ReadonlyStore<RoleMetadata>;
-  refreshDirectoryRolePolicies(): Promise<void>;
-  refreshGroupPolicies(targets: readonly RoleTarget[]): Promise<void>;
+  /** Skips the read when this launch completed it less than maxAgeMs ago. */
+  refreshDirectoryRolePolicies(maxAgeMs: number): Promise<void>;
+  /** Applies maxAgeMs to each group separately. */
+  refreshGroupPolicies(targets: readonly RoleTarget[], maxAgeMs: number): Promise<void>;
+  refreshTargetPolicies(target: RoleTarget): Promise<void>;
   /** Reads each scope once for each launch. */
   refreshScopeNames(targets: readonly RoleTarget[]): Promise<void>;
 }
@@ -28,6 +32,7 @@ const MAX_CONCURRENT_GROUP_READS = 4;
 export function createRoleMetadataCache(
   directoryApi: DirectoryApi,
   storage: JsonStorage,
+  clock: Clock,
 ): RoleMetadataCache {
   const store = createPersistedStore<RoleMetadata>(storage, `${CACHE_KEY_PREFIX}metadata`, {
     policies: {},
@@ -35,40 +40,68 @@ export function createRoleMetadataCache(
   });
   const limitConcurrency = pLimit(MAX_CONCURRENT_GROUP_READS);
   const resolvedScopeIds = new Set<string | undefined>();
-  const appliedReadIndexes = new Map<string, number>();
+  const readIndexesByPolicyKey = new Map<string, number>();
+  const readTimesMsByScopeId = new Map<string, number>();
   let lastReadIndex = 0;
 
-  /** Discards the result if a later read of the same scopeId has already been stored. */
-  async function storePolicies(scopeId: string, read: Promise<PoliciesByKey>): Promise<void> {
+  /** Skips each policy that a later read has already stored. */
+  function storePolicies(readPolicies: PoliciesByKey, readIndex: number): void {
+    const policies = { ...store.getState().policies };
+    for (const [policyKey, policy] of Object.entries(readPolicies)) {
+      if (readIndex > (readIndexesByPolicyKey.get(policyKey) ?? 0)) {
+        readIndexesByPolicyKey.set(policyKey, readIndex);
+        policies[policyKey] = policy;
+      }
+    }
+    if (!isEqual(policies, store.getState().policies)) {
+      store.setState({ policies });
+    }
+  }
+
+  /** Returns false when listPolicies fails. */
+  async function refreshPolicies(listPolicies: () => Promise<PoliciesByKey>): Promise<boolean> {
     lastReadIndex += 1;
     const readIndex = lastReadIndex;
     try {
-      const policies = await read;
-      if (readIndex > (appliedReadIndexes.get(scopeId) ?? 0)) {
-        appliedReadIndexes.set(scopeId, readIndex);
-        store.setState((state) => ({ policies: { ...state.policies, ...policies } }));
-      }
+      storePolicies(await listPolicies(), readIndex);
+      return true;
     } catch (error) {
       requireDirectoryError(error);
+      return false;
+    }
+  }
+
+  async function refreshStalePolicies(
+    scopeId: string,
+    maxAgeMs: number,
+    listPolicies: () => Promise<PoliciesByKey>,
+  ): Promise<void> {
+    const nowMs = clock.getMonotonicTimeMs();
+    const ageMs = nowMs - (readTimesMsByScopeId.get(scopeId) ?? -Infinity);
+    if (ageMs >= maxAgeMs && (await refreshPolicies(listPolicies))) {
+      readTimesMsByScopeId.set(scopeId, nowMs);
     }
   }
 
   return {
     store,
 
-    refreshDirectoryRolePolicies: () =>
-      storePolicies('/', directoryApi.listDirectoryRolePolicies()),
+    refreshDirectoryRolePolicies: (maxAgeMs) =>
+      refreshStalePolicies('/', maxAgeMs, () => directoryApi.listDirectoryRolePolicies()),
 
-    async refreshGroupPolicies(targets) {
-      const groupIds = targets.flatMap((target) => (target.kind === 'group' ? target.groupId : []));
+    async refreshGroupPolicies(targets, maxAgeMs) {
+      const groupTargets = targets.filter((target) => target.kind === 'group');
       await Promise.all(
-        uniq(groupIds).map((groupId) =>
-          storePolicies(
-            groupId,
-            limitConcurrency(() => directoryApi.listGroupPolicies(groupId)),
+        uniqBy(groupTargets, 'groupId').map((target) =>
+          refreshStalePolicies(target.groupId, maxAgeMs, () =>
+            limitConcurrency(() => directoryApi.listTargetPolicies(target)),
           ),
         ),
       );
+    },
+
+    async refreshTargetPolicies(target) {
+      await refreshPolicies(() => directoryApi.listTargetPolicies(target));
     },
 
     async refreshScopeNames(targets) {

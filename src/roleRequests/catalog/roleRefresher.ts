@@ -1,6 +1,6 @@
 import type { RoleKind, RoleTarget } from '../../directory/roles';
 import type { ReadonlyStore } from '../../lib/store';
-import { MS_PER_SECOND } from '../../lib/time';
+import { MS_PER_HOUR, MS_PER_SECOND } from '../../lib/time';
 import type { Platform } from '../../platform/platform';
 import { subscribeToForeground } from '../../platform/subscribeToForeground';
 import type { RoleCards } from '../cards/roleCards';
@@ -22,7 +22,9 @@ export interface RoleRefresher {
   /** Reads the lists, policies and scope names. Resolves without waiting for the last two. */
   refreshAll(): Promise<void>;
   refreshLists(): Promise<void>;
-  /** Changing to `visible` calls refreshAll. */
+  /** Reads the lists, and the policy of target alone. */
+  refreshRole(target: RoleTarget): Promise<void>;
+  /** Changing to `visible` refreshes at once. */
   setMode(mode: RefreshMode): void;
   dispose(): void;
 }
@@ -36,6 +38,9 @@ interface RoleRefresherOptions {
   getEnabledKinds: () => readonly RoleKind[];
 }
 
+/** A tenant's policies are about 900 KB and rarely change, so an automatic refresh reuses them. */
+export const MAX_POLICY_AGE_MS = MS_PER_HOUR;
+
 export function createRoleRefresher(options: RoleRefresherOptions): RoleRefresher {
   const { catalog, metadataCache, tracker, cardStore, getEnabledKinds } = options;
   const { clock, lifecycle, networkMonitor } = options.platform;
@@ -46,15 +51,15 @@ export function createRoleRefresher(options: RoleRefresherOptions): RoleRefreshe
     return [...eligibleRoles, ...activeRoles].map(({ role }) => role.target);
   }
 
-  async function refreshWithMetadata(kind: RoleKind): Promise<void> {
+  async function refreshWithMetadata(kind: RoleKind, maxPolicyAgeMs: number): Promise<void> {
     const listRead = catalog.refreshLists(kind);
     if (kind === 'directoryRole') {
-      void metadataCache.refreshDirectoryRolePolicies();
+      void metadataCache.refreshDirectoryRolePolicies(maxPolicyAgeMs);
     }
     await listRead;
     if (!catalog.failureStore.getState()[kind]) {
       void metadataCache.refreshScopeNames(listTargets(kind));
-      void metadataCache.refreshGroupPolicies(listTargets(kind));
+      void metadataCache.refreshGroupPolicies(listTargets(kind), maxPolicyAgeMs);
     }
   }
 
@@ -64,12 +69,11 @@ export function createRoleRefresher(options: RoleRefresherOptions): RoleRefreshe
     }
   }
 
-  const refreshAll = (): Promise<void> => refreshKinds(refreshWithMetadata);
   const refreshLists = (): Promise<void> => refreshKinds(catalog.refreshLists);
 
   function refreshIfVisible(): void {
     if (mode === 'visible' && networkMonitor.isOnline()) {
-      void refreshAll();
+      void refreshKinds((kind) => refreshWithMetadata(kind, MAX_POLICY_AGE_MS));
     }
   }
 
@@ -90,7 +94,7 @@ export function createRoleRefresher(options: RoleRefresherOptions): RoleRefreshe
   /** Whatever made the lists fail probably made the policies fail too. */
   function pollKind(kind: RoleKind): Promise<void> {
     const hasFailed = catalog.failureStore.getState()[kind] !== undefined;
-    return hasFailed ? refreshWithMetadata(kind) : catalog.refreshLists(kind);
+    return hasFailed ? refreshWithMetadata(kind, MAX_POLICY_AGE_MS) : catalog.refreshLists(kind);
   }
 
   function getRetryAfterMs(): number {
@@ -125,8 +129,14 @@ export function createRoleRefresher(options: RoleRefresherOptions): RoleRefreshe
   ];
 
   return {
-    refreshAll,
+    refreshAll: () => refreshKinds((kind) => refreshWithMetadata(kind, 0)),
     refreshLists,
+
+    async refreshRole(target) {
+      if (mode !== 'paused') {
+        await Promise.all([refreshLists(), metadataCache.refreshTargetPolicies(target)]);
+      }
+    },
 
     setMode(nextMode) {
       if (nextMode !== mode) {

@@ -27,9 +27,7 @@ export async function prepareRenewal(
   const { target } = role;
   const readResult = await Promise.all([
     directoryApi.listEligibleRoles(target.kind),
-    target.kind === 'group'
-      ? directoryApi.listGroupPolicies(target.groupId)
-      : directoryApi.listDirectoryRolePolicies(),
+    directoryApi.listTargetPolicies(target),
   ]).catch(requireDirectoryError);
   if (readResult instanceof Error) {
     return { progress: buildFailure(readResult.failure, serverClock) };

@@ -150,7 +150,7 @@ export async function renewRole(
   const { platform, refresher } = context;
   const refusal = await prepareRenewal(command, context);
   if (refusal) {
-    void refresher.refreshAll();
+    void refresher.refreshRole(command.role.target);
     return { progress: refusal.progress, wasStored: false };
   }
 

@@ -111,7 +111,7 @@ export function createRoleWriter(options: RoleWriterOptions): RoleWriter {
           : await runRequest(command, context);
       const { progress } = outcome;
       if (progress.state === 'failed' && STALE_CACHE_CODES.includes(progress.failure.code)) {
-        void refresher.refreshAll();
+        void refresher.refreshRole(command.role.target);
       }
       return outcome;
     },
