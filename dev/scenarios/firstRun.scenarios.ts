@@ -25,6 +25,16 @@ export const SCENARIOS: Scenarios = {
   'setup-cloud': { installation: 'fresh', act: () => pressButton(/^Cloud/) },
   'setup-permissions': { installation: 'fresh', act: () => pressButton(/^Permissions/) },
   'setup-help': { installation: 'fresh', act: () => pressButton('How to register the app') },
+  'setup-edit': { installation: 'configured', act: () => pressButton('Change') },
+  'setup-unsaved-changes': {
+    installation: 'configured',
+    async act() {
+      await pressButton('Change');
+      await enterText('Tenant ID or domain', 'fabrikam.example');
+      await pressButton('Back');
+      await pressButton('Change');
+    },
+  },
 
   'sign-in': { installation: 'configured' },
   'sign-in-progress': buildSignInScenario('Sign in', { deviceState: { webSignInResult: 'wait' } }),

@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { CLOUD_IDS, CLOUDS } from '../../config/clouds';
 import type { ScreenProps } from '../../navigation/stack';
-import { useServices } from '../../session/serviceHooks';
 import { ChoiceRow, ListSection, Sheet } from '../../ui';
-import { getSetupDraftStore } from './setupDraft';
+import { useSetupForm } from './setupDraft';
 
-export function CloudChoiceSheet({ navigation }: ScreenProps<'CloudChoice'>): ReactElement {
-  const draftStore = getSetupDraftStore(useServices());
-  const draft = useStore(draftStore);
+export function CloudChoiceSheet({ navigation, route }: ScreenProps<'CloudChoice'>): ReactElement {
+  const { values, updateValues } = useSetupForm({}, route.params.organisationId);
 
   return (
     <Sheet title="Cloud" onClose={navigation.goBack}>
@@ -18,9 +15,9 @@ export function CloudChoiceSheet({ navigation }: ScreenProps<'CloudChoice'>): Re
             key={cloudId}
             title={CLOUDS[cloudId].displayName}
             subtitle={CLOUDS[cloudId].graphHost}
-            isSelected={cloudId === draft.cloudId}
+            isSelected={cloudId === values.cloudId}
             onPress={() => {
-              draftStore.setState({ cloudId });
+              updateValues({ cloudId });
               navigation.goBack();
             }}
           />

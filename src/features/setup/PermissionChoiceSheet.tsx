@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import type { ScreenProps } from '../../navigation/stack';
-import { useServices } from '../../session/serviceHooks';
 import { ChoiceRow, ListSection, Sheet } from '../../ui';
-import { getSetupDraftStore } from './setupDraft';
+import { useSetupForm } from './setupDraft';
 
 const CHOICES = [
   { usesRegisteredPermissions: false, subtitle: 'Asks for RoleManagement.ReadWrite.Directory' },
@@ -16,9 +14,9 @@ export function getPermissionSetName(usesRegisteredPermissions: boolean): string
 
 export function PermissionChoiceSheet({
   navigation,
+  route,
 }: ScreenProps<'PermissionChoice'>): ReactElement {
-  const draftStore = getSetupDraftStore(useServices());
-  const draft = useStore(draftStore);
+  const { values, updateValues } = useSetupForm({}, route.params.organisationId);
 
   return (
     <Sheet title="Permissions" onClose={navigation.goBack}>
@@ -28,9 +26,9 @@ export function PermissionChoiceSheet({
             key={subtitle}
             title={getPermissionSetName(usesRegisteredPermissions)}
             subtitle={subtitle}
-            isSelected={usesRegisteredPermissions === draft.usesRegisteredPermissions}
+            isSelected={usesRegisteredPermissions === values.usesRegisteredPermissions}
             onPress={() => {
-              draftStore.setState({ usesRegisteredPermissions });
+              updateValues({ usesRegisteredPermissions });
               navigation.goBack();
             }}
           />

@@ -1,7 +1,7 @@
 import { useRef, type ComponentProps, type ReactElement } from 'react';
 import { CLOUDS } from '../../config/clouds';
 import { useAppNavigation } from '../../navigation/stack';
-import { ListRow, ListSection, TextField, type TextFieldHandle } from '../../ui';
+import { ListRow, ListSection, Notice, TextField, TextLink, type TextFieldHandle } from '../../ui';
 import { MANAGED_LABEL, MANAGED_ROW_PROPS } from '../branding/managedLabel';
 import { getPermissionSetName } from './PermissionChoiceSheet';
 import type { IdField, SetupForm } from './setupDraft';
@@ -14,8 +14,9 @@ interface SetupFieldsProps {
 export function SetupFields({ form, onSubmit }: SetupFieldsProps): ReactElement {
   const navigation = useAppNavigation();
   const tenantFieldRef = useRef<TextFieldHandle>(null);
-  const { values, managedConfig } = form;
+  const { organisationId, values, managedConfig } = form;
   const { usesRegisteredPermissions } = values;
+  const isTenantManaged = 'tenantId' in managedConfig;
 
   function getFieldProps(field: IdField): Omit<ComponentProps<typeof TextField>, 'label'> {
     return {
@@ -39,14 +40,19 @@ export function SetupFields({ form, onSubmit }: SetupFieldsProps): ReactElement 
 
   return (
     <>
+      {form.isRestored && (
+        <Notice tone="brand" icon="history" message="These changes haven’t been saved yet.">
+          <TextLink label="Discard changes" onPress={form.discardEdits} />
+        </Notice>
+      )}
       <TextField
         {...getFieldProps('clientId')}
         label="Client ID"
         placeholder="00000000-0000-0000-0000-000000000000"
         keyboardType="ascii-capable"
-        returnKeyType="next"
+        returnKeyType={isTenantManaged ? 'done' : 'next'}
         submitBehavior="submit"
-        onSubmitEditing={() => tenantFieldRef.current?.focus()}
+        onSubmitEditing={isTenantManaged ? onSubmit : () => tenantFieldRef.current?.focus()}
       />
       <TextField
         {...getFieldProps('tenantId')}
@@ -63,14 +69,20 @@ export function SetupFields({ form, onSubmit }: SetupFieldsProps): ReactElement 
           value={CLOUDS[values.cloudId].displayName}
           {...('cloudId' in managedConfig
             ? MANAGED_ROW_PROPS
-            : { hasChevron: true, onPress: () => navigation.navigate('CloudChoice') })}
+            : {
+                hasChevron: true,
+                onPress: () => navigation.navigate('CloudChoice', { organisationId }),
+              })}
         />
         <ListRow
           title="Permissions"
           value={getPermissionSetName(usesRegisteredPermissions)}
           {...('usesRegisteredPermissions' in managedConfig
             ? MANAGED_ROW_PROPS
-            : { hasChevron: true, onPress: () => navigation.navigate('PermissionChoice') })}
+            : {
+                hasChevron: true,
+                onPress: () => navigation.navigate('PermissionChoice', { organisationId }),
+              })}
         />
         <ListRow
           title="How to register the app"

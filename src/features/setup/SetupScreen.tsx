@@ -1,24 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/stack';
 import { getManagedConfig } from '../../session/managedRules';
 import { useManagedPolicy, useServices, useSessionState } from '../../session/serviceHooks';
 import { listTenantAccounts } from '../../session/sessionState';
-import {
-  AppMark,
-  Button,
-  ButtonBar,
-  Notice,
-  Screen,
-  ScrollContent,
-  SPACING,
-  Text,
-  TextLink,
-} from '../../ui';
+import { Button, ButtonBar, NavigationBar, Notice, Screen, ScrollContent } from '../../ui';
 import { formatList } from '../../ui/format';
 import { useOrganisationSummaries } from '../organisations/useOrganisationSummaries';
 import { useSetupForm } from './setupDraft';
 import { SetupFields } from './SetupFields';
+import { SetupHeading } from './SetupHeading';
 
 /** Creates the first organisation, or edits the current one. */
 export function SetupScreen(): ReactElement {
@@ -29,6 +19,7 @@ export function SetupScreen(): ReactElement {
   const policy = useManagedPolicy();
   const form = useSetupForm(
     organisation ? getManagedConfig(policy, organisation) : policy.tenantConfig,
+    organisation?.id,
   );
   const elevatedRoleNames = useOrganisationSummaries()
     .filter((summary) => summary.organisation.id === organisation?.id)
@@ -46,6 +37,7 @@ export function SetupScreen(): ReactElement {
 
   return (
     <Screen
+      header={organisation && <NavigationBar title="App registration" onBack={navigation.goBack} />}
       footer={
         <ButtonBar>
           <Button label="Save" isDisabled={form.hasErrors} onPress={saveConfig} />
@@ -56,18 +48,7 @@ export function SetupScreen(): ReactElement {
       }
     >
       <ScrollContent hasOverflowDivider>
-        <View style={styles.markRow}>
-          <AppMark size={60} />
-          {organisation && <TextLink label="Cancel" onPress={navigation.goBack} />}
-        </View>
-        <View style={styles.heading}>
-          <Text role="heading" variant="title1">
-            Connect your organisation
-          </Text>
-          <Text variant="body2" color="textSecondary">
-            Enter the IDs from your organisation’s app registration. You only do this once.
-          </Text>
-        </View>
+        {!organisation && <SetupHeading />}
         {elevatedRoleNames.length > 0 && (
           <Notice
             tone="warning"
@@ -80,8 +61,3 @@ export function SetupScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  markRow: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
-  heading: { gap: SPACING.s },
-});

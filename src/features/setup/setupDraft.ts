@@ -1,69 +1,99 @@
+import memoize from 'lodash/memoize';
 import { useStore } from 'zustand';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { parseClientId, parseTenantId, type TenantConfig } from '../../config/tenantConfig';
 import { memoizeByOwner } from '../../lib/memoizeByOwner';
 import type { CoreServices } from '../../session/coreServices';
-import { useServices } from '../../session/serviceHooks';
+import { useServices, useSessionState } from '../../session/serviceHooks';
 
 export type IdField = 'clientId' | 'tenantId';
 
-/** The IDs hold the text as it was typed. */
-interface SetupDraft extends TenantConfig {
+interface SetupDraft {
+  /** The IDs hold the text as it was typed. Edits survive closing the form and the lock. */
+  edits: Partial<TenantConfig>;
   /** The fields whose errors are shown. */
   checkedFields: readonly IdField[];
+  /** True when the form opened with edits that were left unsaved earlier. */
+  isRestored: boolean;
 }
 
-export interface SetupForm {
+export interface SetupForm extends Pick<SetupDraft, 'isRestored'> {
+  /** Absent for a new organisation. */
+  organisationId?: string;
   values: TenantConfig;
   managedConfig: Partial<TenantConfig>;
   errors: Partial<Record<IdField, string>>;
   hasErrors: boolean;
   updateValues(changes: Partial<TenantConfig>): void;
+  discardEdits(): void;
   checkField(field: IdField): void;
   /** Returns the normalized config, or shows the errors and returns undefined. */
   submitForm(): TenantConfig | undefined;
 }
 
-const EMPTY_DRAFT: SetupDraft = {
+const EMPTY_CONFIG: TenantConfig = {
   clientId: '',
   tenantId: '',
   cloudId: 'global',
   usesRegisteredPermissions: false,
-  checkedFields: [],
 };
 
-/** Shared by the form and its choice sheets. */
-export const getSetupDraftStore = memoizeByOwner(() => createStore(() => EMPTY_DRAFT));
+const EMPTY_DRAFT: SetupDraft = { edits: {}, checkedFields: [], isRestored: false };
 
-export function resetSetupDraft(services: CoreServices, config?: TenantConfig): void {
-  getSetupDraftStore(services).setState({ ...EMPTY_DRAFT, ...config });
+const getDraftStoreCache = memoizeByOwner(() =>
+  memoize<(organisationId?: string) => StoreApi<SetupDraft>>(() => createStore(() => EMPTY_DRAFT)),
+);
+
+/** Each organisation has its own draft, and so has the new one. */
+function getDraftStore(services: CoreServices, organisationId?: string): StoreApi<SetupDraft> {
+  return getDraftStoreCache(services)(organisationId);
 }
 
-export function useSetupForm(managedConfig: Partial<TenantConfig>): SetupForm {
-  const draftStore = getSetupDraftStore(useServices());
-  const { checkedFields, ...draftValues } = useStore(draftStore);
-  const values = { ...draftValues, ...managedConfig };
+/** Call before opening the form. It clears the draft's errors, and keeps its edits. */
+export function resetSetupDraft(services: CoreServices, organisationId?: string): void {
+  getDraftStore(services, organisationId).setState(({ edits }) => ({
+    checkedFields: [],
+    isRestored: Object.keys(edits).length > 0,
+  }));
+}
+
+export function useSetupForm(
+  managedConfig: Partial<TenantConfig>,
+  organisationId?: string,
+): SetupForm {
+  const services = useServices();
+  const { sessions } = useSessionState();
+  const draftStore = getDraftStore(services, organisationId);
+  const { edits, checkedFields, isRestored } = useStore(draftStore);
+  const session = sessions.find(({ organisation }) => organisation.id === organisationId);
+  const values = { ...(session?.organisation.config ?? EMPTY_CONFIG), ...edits, ...managedConfig };
   const results = {
     clientId: parseClientId(values.clientId),
     tenantId: parseTenantId(values.tenantId),
   };
   const errors = Object.fromEntries(checkedFields.map((field) => [field, results[field].error]));
+  const discardEdits = (): void => draftStore.setState(EMPTY_DRAFT);
 
   return {
+    organisationId,
     values,
     managedConfig,
     errors,
     hasErrors: Object.values(errors).some(Boolean),
-    updateValues: (changes) => draftStore.setState(changes),
-    checkField: (field) => draftStore.setState({ checkedFields: [...checkedFields, field] }),
+    isRestored,
+    discardEdits,
+    updateValues: (changes) => draftStore.setState({ edits: { ...edits, ...changes } }),
+    checkField: (field) =>
+      draftStore.setState((draft) => ({ checkedFields: [...draft.checkedFields, field] })),
 
     submitForm() {
       const { clientId, tenantId } = results;
       if (clientId.error !== undefined || tenantId.error !== undefined) {
         draftStore.setState({ checkedFields: ['clientId', 'tenantId'] });
+        services.platform.haptics.playFeedback('error');
         return undefined;
       }
-      draftStore.setState(EMPTY_DRAFT);
+      discardEdits();
       return { ...values, clientId: clientId.value, tenantId: tenantId.value };
     },
   };

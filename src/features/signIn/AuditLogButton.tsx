@@ -33,7 +33,7 @@ export function AuditLogButton(): ReactElement {
     if (result === 'passed') {
       setGrantCount((count) => count + 1);
     } else if (result === 'itemMissing') {
-      const message = 'The audit log opens only on a phone with a passcode.';
+      const message = 'The audit log opens only on an iPhone with a passcode.';
       showToast({ tone: 'warning', icon: 'dialpad', title: 'Passcode needed', message });
     } else {
       showStepUpFailure(result);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { AuthFailure, AuthFailureCode } from '../../auth/authError';
 import { useAppNavigation } from '../../navigation/stack';
-import { Notice, TextLink, type NoticeProps } from '../../ui';
+import { Notice, TextLink, useAnnouncement, type NoticeProps } from '../../ui';
 import { describeAuthFailure } from '../errors/describeAuthFailure';
 
 interface SignInNoticeProps {
@@ -26,8 +26,13 @@ export function SignInNotice({
   usesRegisteredPermissions,
 }: SignInNoticeProps): ReactElement {
   const navigation = useAppNavigation();
+  const appearance = APPEARANCES[failure.code];
+  const description = describeAuthFailure(failure);
+  // Notice itself announces only the danger tone.
+  useAnnouncement(appearance && description.title);
+
   return (
-    <Notice tone="danger" {...APPEARANCES[failure.code]} {...describeAuthFailure(failure)}>
+    <Notice tone="danger" {...appearance} {...description}>
       {REGISTRATION_CODES.includes(failure.code) && (
         <TextLink
           label="How to register the app"

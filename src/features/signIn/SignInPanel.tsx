@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { AuthFailure } from '../../auth/authError';
-import { useAppNavigation } from '../../navigation/stack';
-import { canEditOrganisation, isSignInBlocked } from '../../session/managedRules';
-import { getOrganisationName, type Organisation } from '../../session/organisation';
+import { isSignInBlocked } from '../../session/managedRules';
 import {
   useIsOnline,
   useManagedPolicy,
@@ -13,49 +11,20 @@ import {
 } from '../../session/serviceHooks';
 import {
   Button,
+  ButtonBar,
   createThemedStyles,
   EdgeFill,
-  Icon,
-  Notice,
+  MAX_BAR_TEXT_SCALE,
   RADIUS,
+  ScrollContent,
   SPACING,
   Text,
-  TextLink,
   useTheme,
 } from '../../ui';
 import { ActiveElsewhereNotice } from '../organisations/ActiveElsewhereNotice';
-import { resetSetupDraft } from '../setup/setupDraft';
+import { CurrentOrganisationRow } from './CurrentOrganisationRow';
+import { InvalidPolicyNotice } from './InvalidPolicyNotice';
 import { SignInNotice } from './SignInNotice';
-
-function OrganisationRow({ organisation }: { organisation: Organisation }): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const navigation = useAppNavigation();
-  const services = useServices();
-  const canEdit = canEditOrganisation(useManagedPolicy(), organisation);
-  const canSwitch = useSessionState().sessions.length > 1;
-
-  function openSetup(): void {
-    resetSetupDraft(services, organisation.config);
-    navigation.navigate('EditSetup');
-  }
-
-  return (
-    <View style={styles.organisation}>
-      <Icon name="building" color={colors.textSecondary} />
-      <View style={styles.organisationName}>
-        <Text variant="caption1" color="textSecondary">
-          Organisation
-        </Text>
-        <Text variant="body1Strong">{getOrganisationName(organisation)}</Text>
-      </View>
-      {canEdit && <TextLink label="Change" onPress={openSetup} />}
-      {canSwitch && (
-        <TextLink label="Switch" onPress={() => navigation.navigate('Organisations')} />
-      )}
-    </View>
-  );
-}
 
 /** Returns what stops a sign-in on this phone at the moment. */
 function useDeviceFailure(): AuthFailure | undefined {
@@ -76,18 +45,11 @@ export function SignInPanel(): ReactElement {
   const deviceFailure = useDeviceFailure();
   const failure = deviceFailure ?? sessionFailure;
   const isBlocked = isSignInBlocked(policy, organisation);
-  const blockerLines = policy.signInBlockers.map(({ key, cause = '' }) => `${key}: ${cause}`);
 
   return (
     <View style={styles.panel}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {isBlocked && (
-          <Notice
-            tone="danger"
-            title="Your organisation’s settings are invalid"
-            message={[...blockerLines, 'Ask your IT team to correct them.'].join('\n')}
-          />
-        )}
+      <ScrollContent hasOverflowDivider style={styles.content}>
+        {isBlocked && <InvalidPolicyNotice />}
         {!isBlocked && failure && organisation && (
           <SignInNotice
             failure={failure}
@@ -95,17 +57,24 @@ export function SignInPanel(): ReactElement {
           />
         )}
         <ActiveElsewhereNotice />
-        {organisation && <OrganisationRow organisation={organisation} />}
+        {organisation && <CurrentOrganisationRow organisation={organisation} />}
+      </ScrollContent>
+      <ButtonBar>
         <Button
           label="Sign in"
           isBusy={status === 'signingIn'}
           isDisabled={isBlocked || deviceFailure !== undefined}
           onPress={() => organisation && sessionManager.signIn(organisation.id)}
         />
-        <Text variant="caption1" color="textSecondary" isCentered>
+        <Text
+          variant="caption1"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+        >
           Connects only to Microsoft. No telemetry.
         </Text>
-      </ScrollView>
+      </ButtonBar>
       <EdgeFill edge="bottom" color={colors.surface} />
     </View>
   );
@@ -119,12 +88,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: SPACING.xs,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.m, padding: SPACING.l, paddingBottom: SPACING.m },
-  organisation: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.m,
-  },
-  organisationName: { flex: 1, minWidth: '45%' },
+  content: { gap: SPACING.m, paddingBottom: SPACING.xs },
 }));

@@ -8,6 +8,10 @@ import { AuditLogButton } from './AuditLogButton';
 import { RingedAppMark, SignInGradient } from './SignInArtwork';
 import { SignInPanel } from './SignInPanel';
 
+/** At the largest text sizes, the panel needs half of the screen. */
+const MAX_TITLE_SCALE = 1.35;
+const MAX_TAGLINE_SCALE = 2;
+
 export function SignInScreen(): ReactElement {
   const { colors } = useTheme();
   const { appTitle, tagline } = useBranding();
@@ -21,10 +25,17 @@ export function SignInScreen(): ReactElement {
     >
       <ScrollContent style={styles.hero}>
         <RingedAppMark />
-        <Text role="heading" variant="largeTitle" color="onHero" isCentered style={styles.title}>
+        <Text
+          role="heading"
+          variant="largeTitle"
+          color="onHero"
+          isCentered
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          style={styles.title}
+        >
           {appTitle}
         </Text>
-        <Text color="onHero" isCentered>
+        <Text color="onHero" isCentered maxFontSizeMultiplier={MAX_TAGLINE_SCALE}>
           {tagline}
         </Text>
       </ScrollContent>

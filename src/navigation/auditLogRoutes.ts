@@ -1,5 +1,0 @@
-export type AuditLogRoutes = {
-  AuditLog: undefined;
-  AuditEntry: { seq: number };
-  AuditIntegrity: undefined;
-};

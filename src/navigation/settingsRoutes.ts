@@ -1,6 +1,0 @@
-export type SettingsRoutes = {
-  Settings: undefined;
-  LockTimeout: undefined;
-  DeviceChecks: undefined;
-  ManagedKeys: undefined;
-};
