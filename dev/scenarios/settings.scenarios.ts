@@ -44,6 +44,10 @@ export const SCENARIOS: Scenarios = {
   'settings-device-checks': { act: () => openSettingsRow(/^Device checks/) },
   'settings-security-warnings': {
     deviceState: COMPROMISED_DEVICE,
+    act: () => pressButton('I understand').then(openSettings),
+  },
+  'settings-device-checks-warnings': {
+    deviceState: COMPROMISED_DEVICE,
     async act() {
       await pressButton('I understand');
       await openSettingsRow(/^Device checks/);

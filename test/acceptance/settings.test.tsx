@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { MS_PER_SECOND } from '../../src/lib/time';
 import { relaunchApp, renderApp } from '../renderApp';
 import { advanceTime, getButton, pressButton, pressControl, setSwitch } from '../userActions';
@@ -13,7 +13,6 @@ async function openSettings(deviceState = {}) {
 async function selectTimeout(choiceName) {
   await pressButton(/^Lock after/);
   await pressControl('radio', choiceName);
-  await pressButton('Done');
 }
 
 describe('on an unmanaged phone', () => {
@@ -78,6 +77,14 @@ describe('on a managed phone', () => {
     expect(getButton(/^Lock after/)).toHaveTextContent(/Set by your organisation.*2 minutes/);
   });
 
+  test('a cap replaces the longer timeouts', async () => {
+    await openSettings({ managedConfig: { MaxInactivityMinutes: 10 } });
+
+    await pressButton(/^Lock after/);
+
+    expect(screen.getAllByRole('radio').at(-1)).toHaveTextContent('10 minutes');
+  });
+
   test('withdrawing the cap restores the timeout that the user chose', async () => {
     const { device } = await openSettings({ managedConfig: { MaxInactivityMinutes: 2 } });
 
@@ -122,7 +129,7 @@ describe('Managed settings', () => {
 });
 
 describe.each([
-  ['a jailbreak', { jailbreakIndicators: ['/var/jb'] }, 'This phone appears to be jailbroken'],
+  ['a jailbreak', { jailbreakIndicators: ['/var/jb'] }, 'This iPhone appears to be jailbroken'],
   ['a debugger', { isDebuggerAttached: true }, 'Attached to this app'],
 ])('after the warning about %s is acknowledged', (_finding, deviceState, expectedText) => {
   beforeEach(async () => {
@@ -161,10 +168,10 @@ describe('in the demo', () => {
     expect(device.onWrite).not.toHaveBeenCalled();
   });
 
-  test('"Leave demo" returns to Setup', async () => {
+  test('"Exit demo" returns to Setup', async () => {
     await openDemoSettings();
 
-    await pressButton('Leave demo');
+    await fireEvent.press(screen.getByText('Exit demo'));
 
     expect(getButton('Try demo')).toBeVisible();
   });

@@ -26,7 +26,7 @@ function FieldRow({ label, value, layout }: Field): ReactElement {
   const isCode = layout === 'code';
   return (
     <View style={styles.stackedField}>
-      <Text variant={isCode ? 'body2' : 'body1'}>{label}</Text>
+      <Text>{label}</Text>
       <Text
         selectable
         variant={isCode ? 'caption1' : 'body1'}

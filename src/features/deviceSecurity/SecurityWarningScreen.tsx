@@ -6,7 +6,7 @@ import { useDeviceSecurityService, useIntegrityReport } from './deviceSecurityHo
 const STATUS: StatusMessageProps = {
   icon: 'shieldErrorFilled',
   tint: 'warning',
-  title: 'This phone may be at risk',
+  title: 'This iPhone may be at risk',
   message: 'If you didn’t expect this, deactivate your roles and contact your security team.',
 };
 
@@ -23,7 +23,7 @@ export function SecurityWarningScreen(): ReactElement {
       <ListSection>
         {jailbreakIndicators.length > 0 && (
           <MessageRow
-            icon="shieldDismissFilled"
+            icon="phoneLaptopFilled"
             tint="warning"
             title="Jailbreak detected"
             message="Other apps may be able to read your sign-in and use your roles."

@@ -1,5 +1,3 @@
-import sortBy from 'lodash/sortBy';
-import union from 'lodash/union';
 import type { ReactElement } from 'react';
 import { useManagedPolicy } from '../../session/serviceHooks';
 import { ChoiceRow, ListSection, SwitchRow } from '../../ui';
@@ -22,12 +20,20 @@ export function LockSwitchRow(): ReactElement {
   );
 }
 
-export function LockTimeoutSection({ title }: { title?: string }): ReactElement {
+interface LockTimeoutSectionProps {
+  title?: string;
+  onSelect?: () => void;
+}
+
+/** A managed cap replaces the choices above it. */
+export function LockTimeoutSection({ title, onSelect }: LockTimeoutSectionProps): ReactElement {
   const { choiceStore } = useLockService();
   const settings = useLockSettings();
   const { maxTimeoutMinutes = Infinity } = useManagedPolicy();
   const isCapped = TIMEOUT_CHOICES_MINUTES.some((minutes) => minutes > maxTimeoutMinutes);
-  const choices = sortBy(union(TIMEOUT_CHOICES_MINUTES, isCapped ? [maxTimeoutMinutes] : []));
+  const choices = new Set(
+    TIMEOUT_CHOICES_MINUTES.map((minutes) => Math.min(minutes, maxTimeoutMinutes)),
+  );
 
   return (
     <ListSection
@@ -38,13 +44,16 @@ export function LockTimeoutSection({ title }: { title?: string }): ReactElement 
           : undefined
       }
     >
-      {choices.map((timeoutMinutes) => (
+      {[...choices].map((timeoutMinutes) => (
         <ChoiceRow
           key={timeoutMinutes}
           title={formatCount(timeoutMinutes, 'minute')}
           isSelected={timeoutMinutes === settings.timeoutMinutes}
-          isDisabled={!settings.isLockEnabled || timeoutMinutes > maxTimeoutMinutes}
-          onPress={() => choiceStore.setState({ timeoutMinutes })}
+          isDisabled={!settings.isLockEnabled}
+          onPress={() => {
+            choiceStore.setState({ timeoutMinutes });
+            onSelect?.();
+          }}
         />
       ))}
     </ListSection>

@@ -20,7 +20,8 @@ export function LockScreen(): ReactElement {
   const hasFailed = useSelector(actor, ({ context }) => context.lastResult === 'failed');
   const unlockMethod = useUnlockMethod();
   const title = `${useBranding().appTitle} is locked`;
-  useAnnouncement(title);
+  const failureMessage = hasFailed ? `${unlockMethod.name} check failed. Try again.` : undefined;
+  useAnnouncement(failureMessage ?? title);
 
   return (
     <CoverScreen
@@ -36,9 +37,7 @@ export function LockScreen(): ReactElement {
           {title}
         </Text>
         <Text variant="body2" color={hasFailed ? 'warning' : 'text'} isCentered>
-          {hasFailed
-            ? `${unlockMethod.name} check failed. Try again.`
-            : 'Unlock to see your roles.'}
+          {failureMessage ?? 'Unlock to see your roles.'}
         </Text>
       </ScrollContent>
     </CoverScreen>

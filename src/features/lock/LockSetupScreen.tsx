@@ -1,11 +1,25 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, ButtonBar, ListSection, Screen, ScrollContent, StatusMessage } from '../../ui';
+import { View } from 'react-native';
+import {
+  Button,
+  ButtonBar,
+  createThemedStyles,
+  Icon,
+  ListSection,
+  RADIUS,
+  Screen,
+  ScrollContent,
+  SPACING,
+  Text,
+  useTheme,
+} from '../../ui';
 import { LockSwitchRow, LockTimeoutSection } from './LockControls';
 import { useLockService } from './lockHooks';
 import { useUnlockMethod } from './useUnlockMethod';
 
 export function LockSetupScreen(): ReactElement {
+  const styles = useStyles();
+  const { tints } = useTheme();
   const { choiceStore } = useLockService();
   const { icon, phrase } = useUnlockMethod();
 
@@ -22,13 +36,16 @@ export function LockSetupScreen(): ReactElement {
     >
       <ScrollContent hasOverflowDivider>
         <View style={styles.heading}>
-          <StatusMessage
-            size="large"
-            icon={icon}
-            tint="brand"
-            title={`Lock with ${phrase}`}
-            message={`Keep your roles private when you put your phone down. Activating or deactivating always asks for ${phrase}.`}
-          />
+          <View style={styles.tile}>
+            <Icon name={icon} size={56} color={tints.brand.foreground} />
+          </View>
+          <Text role="heading" variant="title1" isCentered>
+            Lock with {phrase}
+          </Text>
+          <Text variant="body2" color="textSecondary" isCentered>
+            Keep your roles private when you put your phone down. Activating or deactivating always
+            asks for {phrase}.
+          </Text>
         </View>
         <ListSection>
           <LockSwitchRow />
@@ -39,6 +56,19 @@ export function LockSetupScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { flexGrow: 1, justifyContent: 'center' },
-});
+const useStyles = createThemedStyles(({ tints }) => ({
+  heading: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.s,
+    paddingHorizontal: SPACING.xl,
+  },
+  tile: {
+    marginBottom: SPACING.s,
+    padding: SPACING.l,
+    borderRadius: RADIUS.sheet,
+    borderCurve: 'continuous',
+    backgroundColor: tints.brand.background,
+  },
+}));

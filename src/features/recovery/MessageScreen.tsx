@@ -47,7 +47,7 @@ export function MessageScreen({
   useAnnouncement(status.title);
   return (
     <Screen footer={<ButtonBar>{buttons}</ButtonBar>}>
-      <ScrollContent style={styles.content}>
+      <ScrollContent hasOverflowDivider style={styles.content}>
         <View>
           <StatusMessage {...status} />
           {children}

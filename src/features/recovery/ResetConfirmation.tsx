@@ -32,7 +32,7 @@ export function ResetConfirmation({ onCancel }: { onCancel: () => void }): React
           icon="historyFilled"
           tint="neutral"
           title="A new audit log starts"
-          message="The old files stay on this phone, but the app can’t open them."
+          message="The old files stay on this iPhone, but the app can’t open them."
         />
       </ListSection>
     </MessageScreen>

@@ -8,7 +8,7 @@ const WRITE_FAULT: FaultDescription = {
   tint: 'warning',
   title: 'Changes aren’t being saved',
   message:
-    'This phone may be out of space. You can still deactivate roles, but activating may fail, and the audit log may miss entries.',
+    'This iPhone may be out of space. You can still deactivate roles, but activating may fail, and the audit log may miss entries.',
 };
 
 export function WriteFailureScreen(): ReactElement {

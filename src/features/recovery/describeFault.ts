@@ -17,7 +17,7 @@ const STORAGE_FAULTS: Record<StorageFault, FaultDescription> = {
     tint: 'danger',
     title: 'Saved data can’t be unlocked',
     message:
-      'Its key isn’t on this phone, which can happen after restoring a backup. Reset the app to sign in again.',
+      'Its key isn’t on this iPhone, which can happen after restoring a backup. Reset the app to sign in again.',
     needsReset: true,
   },
   unreadable: {
@@ -33,14 +33,14 @@ const STORAGE_FAULTS: Record<StorageFault, FaultDescription> = {
     tint: 'warning',
     title: 'Update the app',
     message:
-      'A newer version saved the data on this phone. Install that version to keep it, or reset the app to sign in now.',
+      'A newer version saved the data on this iPhone. Install that version to keep it, or reset the app to sign in now.',
     needsReset: true,
   },
   unwritable: {
     icon: 'databaseFilled',
     tint: 'danger',
     title: 'Storage can’t be set up',
-    message: 'This phone may be out of space. Free some up, then try again.',
+    message: 'This iPhone may be out of space. Free some up, then try again.',
   },
 };
 
@@ -48,7 +48,7 @@ const KEYCHAIN_FAULT: FaultDescription = {
   icon: 'lockClosedFilled',
   tint: 'danger',
   title: 'The keychain isn’t available',
-  message: 'The app needs it to open your saved data. Try again, or restart your phone.',
+  message: 'The app needs it to open your saved data. Try again, or restart your iPhone.',
 };
 
 const UNEXPECTED_FAULT: FaultDescription = {

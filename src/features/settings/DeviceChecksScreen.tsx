@@ -16,7 +16,7 @@ import { listDeviceChecks, summarizeDeviceChecks } from './deviceChecks';
 const SUMMARIES = {
   success: {
     icon: 'shieldCheckmarkFilled',
-    message: 'The app checks this phone each time you open it.',
+    message: 'Checked each time you open the app.',
   },
   warning: {
     icon: 'shieldErrorFilled',
@@ -27,7 +27,7 @@ const SUMMARIES = {
 const PROTECTIONS = [
   { icon: 'eyeOffFilled', title: 'Privacy cover', subtitle: 'Hides the app in the app switcher' },
   { icon: 'recordFilled', title: 'Screen recording', subtitle: 'Hides your roles until it stops' },
-  { icon: 'screenshotFilled', title: 'Screenshots', subtitle: 'Noted in the audit log' },
+  { icon: 'screenshotFilled', title: 'Screenshots', subtitle: 'Recorded in the audit log' },
   { icon: 'shieldFilled', title: 'Keyboards', subtitle: 'Third-party keyboards are blocked' },
   {
     icon: 'certificateFilled',

@@ -1,31 +1,25 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAccountServices, useServices, useSessionState } from '../../session/serviceHooks';
-import { Avatar, ListRow, ListSection, NavigationBar, Screen, ScrollContent, Text } from '../../ui';
+import { ListRow, ListSection, NavigationBar, Screen, ScrollContent, Text } from '../../ui';
 import { PRODUCT_NAME } from '../branding/useBranding';
 import { RegistrationSection } from '../organisations/RegistrationSection';
 import { ReminderSettings } from '../reminders/ReminderSettings';
 import { RoleSettings } from '../roles/RoleSettings';
+import { AccountCard } from './AccountCard';
 import { ManagementSection } from './ManagementSection';
 import { SecuritySection } from './SecuritySection';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { platform, sessionManager } = useServices();
-  const { account, isDemo } = useAccountServices();
+  const { isDemo } = useAccountServices();
   const organisation = useSessionState().currentSession?.organisation;
   const { version, buildNumber } = platform.appInfo;
 
   return (
     <Screen header={<NavigationBar title="Settings" onBack={navigation.goBack} />}>
       <ScrollContent>
-        <ListSection>
-          <ListRow
-            title={account.displayName}
-            isTitleStrong
-            subtitle={account.userPrincipalName}
-            leading={<Avatar name={account.displayName} size={48} />}
-          />
-        </ListSection>
+        <AccountCard />
         <SecuritySection />
         <ManagementSection />
         {!isDemo && <ReminderSettings />}
@@ -43,7 +37,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           </>
         ) : (
           <ListSection footer="Clears the sample roles and your changes.">
-            <ListRow title="Leave demo" titleColor="brandText" onPress={sessionManager.exitDemo} />
+            <ListRow title="Exit demo" titleColor="brandText" onPress={sessionManager.exitDemo} />
           </ListSection>
         )}
         <Text variant="caption1" color="textSecondary" isCentered selectable>

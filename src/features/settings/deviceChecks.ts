@@ -16,7 +16,7 @@ export function listDeviceChecks(report: IntegrityReport): DeviceCheck[] {
       title: 'Jailbreak',
       icon: 'phoneLaptopFilled',
       hasWarning: isJailbroken,
-      resultText: isJailbroken ? 'This phone appears to be jailbroken' : 'No signs found',
+      resultText: isJailbroken ? 'This iPhone appears to be jailbroken' : 'No signs found',
     },
     {
       title: 'Debugger',

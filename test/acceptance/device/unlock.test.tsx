@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { removePasscode } from '../../../dev/platform/fakeDevice';
 import { STEP_UP_ITEM } from '../../../src/auth/stepUp';
 import { buildActivatedSeed } from '../../builders';
@@ -48,6 +49,14 @@ describe('a cold start', () => {
 
     expect(screen.getByText(`${expectedName} check failed. Try again.`)).toBeVisible();
   });
+});
+
+test('VoiceOver announces a failed unlock', async () => {
+  await launchSignedInApp({ promptResult: 'fail' });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Face ID check failed. Try again.',
+  );
 });
 
 describe('a cancelled unlock', () => {

@@ -50,7 +50,7 @@ const NO_MATCH_MESSAGES: Record<FilterName, StatusMessageProps> = {
   },
   Failures: {
     icon: 'checkmarkCircleFilled',
-    tint: 'neutral',
+    tint: 'success',
     title: 'No failures',
     message: 'Choose All to see every entry.',
   },

@@ -38,7 +38,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
       title={title}
       isTitleStrong
       subtitle={subtitle}
-      aria-label={[title, subtitle, timeText, isBroken && 'the log is broken here']
+      aria-label={[title, subtitle, timeText, isBroken && `#${seq}, the log is broken here`]
         .filter(Boolean)
         .join(', ')}
       leading={<IconTile icon={icon} tint={tone} size="small" />}
