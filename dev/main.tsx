@@ -5,6 +5,7 @@ import { createFakePlatform } from './platform/createFakePlatform';
 import { ControlPanel } from './preview/ControlPanel';
 import { downloadSharedFiles } from './preview/downloadSharedFiles';
 import { PhoneSafeArea } from './preview/PhoneSafeArea';
+import { PrivacyCover } from './preview/PrivacyCover';
 import { prepareScenario, type Scenarios } from './scenarios/scenario';
 
 const scenarioModules = import.meta.glob<Scenarios>('./scenarios/*.scenarios.ts', {
@@ -35,13 +36,14 @@ async function startPreview(): Promise<void> {
   createRootAt('phone').render(
     <PhoneSafeArea>
       <AppLauncher platform={createFakePlatform(simulation.device)} />
+      <PrivacyCover device={simulation.device} />
     </PhoneSafeArea>,
   );
   createRootAt('panel').render(
     <ControlPanel
       simulation={simulation}
       scenarioName={scenarioName}
-      scenarioNames={[...scenariosByName.keys()]}
+      scenarioNames={[...scenariosByName.keys()].sort()}
     />,
   );
   await scenario.act?.(simulation);

@@ -5,6 +5,7 @@ import { SAMPLE_CLIENT_ID, SAMPLE_DOMAIN } from '../fakeTenant/sampleTenant';
 import { takeScreenshot, type DeviceState } from '../platform/fakeDevice';
 import { SAMPLE_MANAGED_CONFIG } from '../scenarios/sampleData';
 import { advanceClocks, type Simulation } from '../scenarios/scenario';
+import { decideRequests, reopenApp } from './panelActions';
 
 interface ControlPanelProps {
   simulation: Simulation;
@@ -12,12 +13,18 @@ interface ControlPanelProps {
   scenarioNames: readonly string[];
 }
 
+/** The device sends the app no event when one of these changes. */
+const FIELDS_READ_ON_FOREGROUND: readonly (keyof DeviceState)[] = [
+  'isNetworkUntrusted',
+  'managedConfig',
+];
+
 export function ControlPanel({
   simulation,
   scenarioName,
   scenarioNames,
 }: ControlPanelProps): ReactElement {
-  const { device, cloud } = simulation;
+  const { device } = simulation;
   const state = useStore(device);
 
   function renderToggle<Field extends keyof DeviceState>(
@@ -32,9 +39,12 @@ export function ControlPanel({
         <input
           type="checkbox"
           checked={state[field] === onValue}
-          onChange={({ target }) =>
-            device.setState({ [field]: target.checked ? onValue : offValue })
-          }
+          onChange={({ target }) => {
+            device.setState({ [field]: target.checked ? onValue : offValue });
+            if (FIELDS_READ_ON_FOREGROUND.includes(field)) {
+              reopenApp(device);
+            }
+          }}
         />
       </label>
     );
@@ -43,20 +53,21 @@ export function ControlPanel({
   return (
     <>
       <fieldset>
+        <legend>Scenario</legend>
+        <select
+          aria-label="Scenario"
+          value={scenarioName}
+          onChange={({ target }) => location.assign(`?scenario=${target.value}`)}
+        >
+          {scenarioNames.map((name) => (
+            <option key={name}>{name}</option>
+          ))}
+        </select>
+      </fieldset>
+      <fieldset>
         <legend>IDs for Setup (any valid IDs work)</legend>
         <code>{SAMPLE_CLIENT_ID}</code>
         <code>{SAMPLE_DOMAIN}</code>
-        <label>
-          Scenario
-          <select
-            value={scenarioName}
-            onChange={({ target }) => location.assign(`?scenario=${target.value}`)}
-          >
-            {scenarioNames.map((name) => (
-              <option key={name}>{name}</option>
-            ))}
-          </select>
-        </label>
       </fieldset>
       <fieldset>
         <legend>Phone</legend>
@@ -66,22 +77,13 @@ export function ControlPanel({
         {renderToggle('Untrusted network', 'isNetworkUntrusted', true, false)}
         {renderToggle('In the background', 'appState', 'background', 'active')}
         {renderToggle('Screen recording', 'isScreenCaptured', true, false)}
-        {renderToggle(
-          'MDM profile (read on foreground)',
-          'managedConfig',
-          SAMPLE_MANAGED_CONFIG,
-          {},
-        )}
+        {renderToggle('MDM profile', 'managedConfig', SAMPLE_MANAGED_CONFIG, {})}
         <button onClick={() => takeScreenshot(device)}>Take a screenshot</button>
       </fieldset>
       <fieldset>
         <legend>Tenant</legend>
-        <button onClick={() => void cloud.callControl('decideRequests', 'approve')}>
-          Approve requests
-        </button>
-        <button onClick={() => void cloud.callControl('decideRequests', 'deny')}>
-          Deny requests
-        </button>
+        <button onClick={() => void decideRequests(simulation, 'approve')}>Approve requests</button>
+        <button onClick={() => void decideRequests(simulation, 'deny')}>Deny requests</button>
       </fieldset>
       <fieldset>
         <legend>Advance the clock</legend>

@@ -106,11 +106,12 @@ body {
   }
   code {
     width: 100%;
+    font-size: 13px;
     user-select: all;
   }
   button,
   select {
-    max-width: 200px;
+    flex: auto;
     padding: 6px 10px;
     border: 1px solid #b3b7c0;
     border-radius: 8px;

@@ -1,7 +1,7 @@
 import { toAuditActor, type AuditEvent } from '../../src/audit/auditEntry';
 import { getEntryKey } from '../../src/audit/auditLog';
 import { DEMO_AUDIT_EVENTS } from '../../src/demo/demoAuditLog';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/lib/time';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../src/lib/time';
 import { getCurrentAccount, submitActivation } from '../prepareInstallation';
 import { advanceClocks, type Scenario, type Scenarios } from './scenario';
 import { pressButton, pressControl, waitForText } from './userActions';
@@ -68,6 +68,9 @@ export const SCENARIOS: Scenarios = {
       // Timers do not fire in the background, so verification stops after its first batch.
       device.setState({ appState: 'background' });
       await openAuditLog();
+      // Setting the clock back postpones the next batch's timer by an hour.
+      const clockOffsetMs = device.getState().clockOffsetMs - MS_PER_HOUR;
+      device.setState({ appState: 'active', clockOffsetMs });
     },
   },
   'audit-verified': {
