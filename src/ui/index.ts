@@ -16,6 +16,7 @@ export * from './controls/SegmentedControl';
 export * from './controls/TextField';
 export * from './controls/TextLink';
 export * from './controls/Touchable';
+export * from './controls/TouchArea';
 export * from './icons/AppMark';
 export * from './icons/Checkmark';
 export * from './icons/Icon';

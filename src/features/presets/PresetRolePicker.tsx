@@ -8,7 +8,7 @@ import { defineRouteStore } from '../../navigation/routeStore';
 import { buildRoleCard } from '../../roleRequests/cards/deriveRoleCards';
 import { useAccountServices } from '../../session/serviceHooks';
 import { Checkmark, FieldLabel, SearchField, SPACING, Text, Touchable } from '../../ui';
-import { describeRole, describeScope } from '../roleDisplay/describeRole';
+import { describeScope } from '../roleDisplay/describeRole';
 import { RoleHeading } from '../roleDisplay/RoleHeading';
 import { searchRoles } from '../roles/eligible/searchRoles';
 
@@ -61,7 +61,6 @@ export function PresetRolePicker({ selectedRoles, onChange }: PresetRolePickerPr
           key={card.role.key}
           role="checkbox"
           aria-checked={isSelected(card.role)}
-          aria-label={describeRole(card)}
           style={styles.row}
           onPress={() => onChange(xorBy(selectedRoles, [card.role], 'key'))}
         >

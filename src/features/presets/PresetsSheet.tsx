@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAccountServices } from '../../session/serviceHooks';
-import { Button, IconTile, ListRow, ListSection, Sheet, StatusMessage } from '../../ui';
-import { joinCaptions } from '../../ui/format';
+import { Button, ListSection, Sheet, StatusMessage } from '../../ui';
 import { useOrganisationName } from '../organisations/useOrganisationName';
-import { describePreset, useOpenPresetEditor } from './presetDraft';
+import { useOpenPresetEditor } from './presetDraft';
+import { PresetRow } from './PresetRow';
 import { getPresetStore } from './presets';
 
 export function PresetsSheet({ navigation }: ScreenProps<'Presets'>): ReactElement {
@@ -29,16 +29,7 @@ export function PresetsSheet({ navigation }: ScreenProps<'Presets'>): ReactEleme
       ) : (
         <ListSection>
           {presets.map((preset) => (
-            <ListRow
-              key={preset.id}
-              title={preset.name}
-              isTitleStrong
-              subtitle={joinCaptions([describePreset(preset), preset.justification])}
-              leading={<IconTile icon="flashFilled" tint="brand" />}
-              aria-label={`Edit ${preset.name}`}
-              hasChevron
-              onPress={() => openPresetEditor(preset)}
-            />
+            <PresetRow key={preset.id} preset={preset} onEdit={() => openPresetEditor(preset)} />
           ))}
         </ListSection>
       )}

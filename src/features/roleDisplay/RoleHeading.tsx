@@ -20,7 +20,7 @@ export function RoleHeading(props: RoleHeadingProps): ReactElement {
   return (
     <View style={isLargeText ? styles.column : styles.row}>
       <RoleTile role={role} />
-      <View style={isLargeText ? styles.stackedText : styles.text}>
+      <View accessible style={isLargeText ? styles.stackedText : styles.text}>
         <Text variant="body2Strong">{role.displayName}</Text>
         <Text variant="caption1" color="textSecondary">
           {caption}

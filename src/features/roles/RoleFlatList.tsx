@@ -48,6 +48,7 @@ export function RoleFlatList<Item extends RoleListItem>(
     <FlatList
       ref={listRef}
       testID="roleList"
+      tabIndex={0}
       data={props.items}
       renderItem={({ item }) => (
         <>

@@ -17,6 +17,7 @@ import {
   SPACING,
   Text,
   Touchable,
+  TouchArea,
   useTheme,
 } from '../../ui';
 import { useOrganisationName } from '../organisations/useOrganisationName';
@@ -48,20 +49,29 @@ export function RolesHeader(): ReactElement {
     viewStore.setState({ segment });
   }
 
+  function openSwitcher(): void {
+    navigation.navigate('Organisations');
+  }
+
   return (
     <>
       <View style={styles.titleRow}>
-        <Touchable
-          aria-label={`Switch organisation, ${organisationName}`}
-          style={styles.identity}
-          onPress={() => navigation.navigate('Organisations')}
-        >
+        <TouchArea style={styles.identity} onPress={openSwitcher}>
           <Avatar name={accountServices.account.displayName} size={36} />
           <View style={styles.shrinkable}>
-            <Text variant="title2" color="onHeader" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
+            <Text
+              role="heading"
+              variant="title2"
+              color="onHeader"
+              maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+            >
               Roles
             </Text>
-            <View style={styles.organisation}>
+            <Touchable
+              aria-label={`Switch organisation, ${organisationName}`}
+              style={styles.organisation}
+              onPress={openSwitcher}
+            >
               <Text
                 variant="caption1"
                 color="onHeader"
@@ -72,9 +82,9 @@ export function RolesHeader(): ReactElement {
                 {organisationName}
               </Text>
               <Icon name="chevronDown" size={14} color={colors.onHeader} />
-            </View>
+            </Touchable>
           </View>
-        </Touchable>
+        </TouchArea>
         <IconButton
           icon="history"
           accessibilityLabel="Audit log"

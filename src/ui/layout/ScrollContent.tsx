@@ -58,6 +58,7 @@ export function ScrollContent({
     <>
       <ScrollView
         ref={scrollViewRef}
+        tabIndex={0}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
