@@ -2,6 +2,7 @@ import { parseEntry, type AuditEntry } from '../../src/audit/auditEntry';
 import {
   findEntryFault,
   GENESIS_HASH,
+  MAX_ENTRY_COUNT,
   selectFirstBreak,
   type EntryFault,
   type HashEntry,
@@ -22,8 +23,8 @@ interface Line {
   entry?: AuditEntry;
 }
 
-/** Ten times the longest export, which leaves room for blank lines. */
-const MAX_LINE_COUNT = 100_000;
+/** Allows for blank lines. */
+const MAX_LINE_COUNT = 10 * MAX_ENTRY_COUNT;
 
 const FAULT_REASONS: Record<EntryFault | 'duplicateKey', string> = {
   edited: 'the entry does not match its hash',
@@ -89,14 +90,16 @@ function findFirstBreak(
     return findFaultyLine(lines, assumedFirstSeq, hashEntry) ?? { seq: seq + 1, reason };
   }
 
+  // Derived from seq, because editing firstSeq would otherwise hide the removal of older entries.
+  const expectedFirstSeq = Math.max(1, seq - MAX_ENTRY_COUNT + 1);
   return selectFirstBreak(
-    findFaultyLine(lines, firstSeq, hashEntry),
+    findFaultyLine(lines, expectedFirstSeq, hashEntry),
     firstBrokenSeq === undefined
       ? undefined
       : { seq: firstBrokenSeq, reason: `the phone reported "${detail}"` },
-    entryCount === seq - firstSeq + 1
+    firstSeq === expectedFirstSeq && entryCount === seq - firstSeq + 1
       ? undefined
-      : { seq, reason: 'entryCount does not match the number of entries' },
+      : { seq, reason: 'firstSeq or entryCount does not match the entries' },
   );
 }
 

@@ -33,6 +33,11 @@ function verifyContent(content) {
   return formatVerdict('a.jsonl', verifyFile(writeFile('a.jsonl', content), hashEntry));
 }
 
+function forgeExportEntry(changes) {
+  const entry = { ...entries.at(-1), ...changes };
+  return { ...entry, hash: hashEntry(entry) };
+}
+
 function reverseKeys(entry) {
   return Object.fromEntries(Object.entries(entry).reverse());
 }
@@ -75,6 +80,23 @@ test.each([
 ])('reports Broken at %s', (expectedText, buildText) => {
   expect(verifyContent(buildText())).toContain(`Broken at ${expectedText}`);
 });
+
+test('a cut start is reported even when the export entry is rehashed to match', () => {
+  const cutEntries = [...entries.slice(2, 5), forgeExportEntry({ firstSeq: 3, entryCount: 4 })];
+
+  expect(verifyContent(formatJsonLines(cutEntries))).toContain(
+    'Broken at #1 (the entry is missing',
+  );
+});
+
+test.each([{ firstSeq: 2, entryCount: 5 }, { entryCount: 7 }])(
+  'an export entry with %j is reported',
+  (changes) => {
+    const text = formatJsonLines(entries.with(-1, forgeExportEntry(changes)));
+
+    expect(verifyContent(text)).toContain('Broken at #6 (firstSeq or entryCount does not match');
+  },
+);
 
 test('text from a file cannot add a line to the output', () => {
   const forgedEntry = { ...entries[0], userPrincipalName: 'x\nb.jsonl: Verified' };

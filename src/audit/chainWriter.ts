@@ -3,10 +3,10 @@ import type { ReadonlyStore } from '../lib/store';
 import type { AuditEvent } from './auditEntry';
 import { buildNextEntry, countEntries, type Checkpoint } from './checkpoint';
 import type { CheckpointKeychain } from './checkpointKeychain';
-import { selectFirstBreak, type ChainBreak } from './hashChain';
+import { MAX_ENTRY_COUNT, selectFirstBreak, type ChainBreak } from './hashChain';
 import { checkStoredEntry, type StoredChain } from './storedChain';
 
-export const MAX_ENTRY_COUNT = 10_000;
+export { MAX_ENTRY_COUNT };
 
 /** Calls to writeEvent, writeChainReset and recordBreak must not overlap. They reject on failure. */
 export interface ChainWriter {

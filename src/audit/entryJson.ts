@@ -11,6 +11,9 @@ export function serializeEntry(entry: AuditEntry): string {
 /**
  * Checks the output of serializeEntry without parsing or canonicalizing it. Returns its hash if it
  * is unchanged and follows prevHash. undefined means that json needs the full check.
+ *
+ * Any text that was rehashed also passes, so the caller must compare the chain's last hash with the
+ * checkpoint's.
  */
 export function getHashIfUnchanged(
   json: string,

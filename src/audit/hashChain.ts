@@ -2,6 +2,8 @@ import minBy from 'lodash/minBy';
 import type { AuditEntry } from './auditEntry';
 
 export const GENESIS_HASH = '0'.repeat(64);
+/** The export verifier relies on it: only a chain of this length starts after seq 1. */
+export const MAX_ENTRY_COUNT = 10_000;
 
 /**
  * - `edited`: the entry's content does not match its hash.
