@@ -10,14 +10,15 @@ const FORMAT_VERSION = 1;
 /** Encodes to 32 characters, which is as many as MMKV reads for AES-256. */
 const ENCRYPTION_KEY_BYTES = 24;
 
+/** A StorageVolume rejects only when the file system does, most often because it is full. */
+function throwUnwritableFault(cause: unknown): never {
+  throw new StorageFaultError('unwritable', { cause });
+}
+
 /** Moves any files aside, so that the next openStorage starts a new installation. */
 export async function archiveStorage({ storageVolume }: StoragePlatform): Promise<void> {
-  try {
-    if (await storageVolume.hasFiles()) {
-      await storageVolume.archiveFiles();
-    }
-  } catch (error) {
-    throw new StorageFaultError('unwritable', { cause: error });
+  if (await storageVolume.hasFiles().catch(throwUnwritableFault)) {
+    await storageVolume.archiveFiles().catch(throwUnwritableFault);
   }
 }
 
@@ -38,14 +39,14 @@ async function createStorage(
   } catch (error) {
     // The next launch would report a file without its format version as corrupt.
     await archiveStorage(platform);
-    throw new StorageFaultError('unwritable', { cause: error });
+    throwUnwritableFault(error);
   }
 }
 
 /** Rejects with StorageFaultError, and writes nothing, when existing files cannot be read. */
 export async function openStorage(platform: StoragePlatform): Promise<KeyValueStore> {
   const [hasFiles, encryptionKey] = await Promise.all([
-    platform.storageVolume.hasFiles(),
+    platform.storageVolume.hasFiles().catch(throwUnwritableFault),
     platform.secureStore.readItem(ENCRYPTION_KEY_ITEM),
   ]);
   if (!hasFiles) {
@@ -55,7 +56,7 @@ export async function openStorage(platform: StoragePlatform): Promise<KeyValueSt
     throw new StorageFaultError('missingKey');
   }
 
-  const store = await platform.storageVolume.openStore(encryptionKey);
+  const store = await platform.storageVolume.openStore(encryptionKey).catch(throwUnwritableFault);
   // The version is also the sentinel: it is absent when decryption failed.
   const formatVersion = Number(store.getString(FORMAT_VERSION_KEY));
   if (formatVersion !== FORMAT_VERSION) {
