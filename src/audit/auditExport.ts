@@ -87,7 +87,6 @@ export function createExporter(dependencies: ExporterDependencies): ExportLog {
   }
 
   async function shareFile(fileName: string, signal: AbortSignal): Promise<void> {
-    // shareFile never settles when its sheet is dismissed by the app instead of the user.
     await Promise.race([fileSharing.shareFile(fileName), waitForAbort(signal)]);
     if (signal.aborted) {
       fileSharing.dismissShareSheet();

@@ -62,7 +62,7 @@ export interface ManagedConfigSource {
 export interface FileSharing {
   /** Appends UTF-8 text to a temporary file, and creates the file on the first call. */
   appendToFile(fileName: string, text: string): Promise<void>;
-  /** Opens the share sheet, and resolves when it closes. */
+  /** Opens the share sheet, and resolves when it closes. It may not settle after dismissShareSheet. */
   shareFile(fileName: string): Promise<void>;
   dismissShareSheet(): void;
   /** Deletes every file that appendToFile created, in this launch or an earlier one. */

@@ -8,7 +8,9 @@ let sourcePaths;
 
 beforeAll(() => {
   bundle = buildReleaseBundle();
-  sourcePaths = JSON.parse(readText(bundle.sourceMapPath)).sections.flatMap(({ map }) => map.sources).map((sourcePath) => path.relative('.', sourcePath));
+  sourcePaths = JSON.parse(readText(bundle.sourceMapPath))
+    .sections.flatMap(({ map }) => map.sources)
+    .map((sourcePath) => path.relative('.', sourcePath));
 });
 
 test('the release bundle holds the iOS platform', () => {

@@ -11,10 +11,14 @@ test('the CLI has the command that `npm run ios` runs', () => {
 });
 
 test('autolinking finds every native dependency', () => {
-  const expectedNames = Object.keys(dependencies).filter((name) => name !== 'react-native' && hasPodspec(name));
+  const expectedNames = Object.keys(dependencies).filter(
+    (name) => name !== 'react-native' && hasPodspec(name),
+  );
 
   const config = JSON.parse(runCommand('npx', ['react-native', 'config']));
 
-  const linkedPackages = Object.values(config.dependencies).filter(({ platforms }) => platforms.ios);
+  const linkedPackages = Object.values(config.dependencies).filter(
+    ({ platforms }) => platforms.ios,
+  );
   expect(linkedPackages.map(({ name }) => name)).toEqual(expectedNames);
 });

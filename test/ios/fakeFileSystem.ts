@@ -17,7 +17,8 @@ export function createFakeFileSystem() {
     entries.set(path, { text, options });
   }
 
-  const listPaths = (directory) => [...entries.keys()].filter((path) => dirname(path) === directory);
+  const listPaths = (directory) =>
+    [...entries.keys()].filter((path) => dirname(path) === directory);
 
   return {
     entries,

@@ -23,7 +23,8 @@ export function createFakeMmkv({ entries }) {
 
   function createInstance(filePath, encryptionKey) {
     const values = loadValues(filePath, encryptionKey);
-    const saveValues = () => writeFile(filePath, { encryptionKey, values: Object.fromEntries(values) });
+    const saveValues = () =>
+      writeFile(filePath, { encryptionKey, values: Object.fromEntries(values) });
 
     return {
       contains: (key) => values.has(key),
@@ -55,7 +56,10 @@ export function createFakeMmkv({ entries }) {
   function corruptFiles(selectRecoverableValues) {
     for (const filePath of instances.keys()) {
       const content = readFile(filePath);
-      writeFile(filePath, { ...content, recoverableValues: selectRecoverableValues(content.values) });
+      writeFile(filePath, {
+        ...content,
+        recoverableValues: selectRecoverableValues(content.values),
+      });
     }
   }
 

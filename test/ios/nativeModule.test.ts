@@ -20,7 +20,9 @@ function listSignatures(objectiveCSource) {
 
 /** Returns the first capture group of each match in the Swift files. */
 function listSwiftMatches(pattern) {
-  return swiftPaths.flatMap((filePath) => [...readText(filePath).matchAll(pattern)].map((match) => match[1]));
+  return swiftPaths.flatMap((filePath) =>
+    [...readText(filePath).matchAll(pattern)].map((match) => match[1]),
+  );
 }
 
 function toSelector(text) {
@@ -30,7 +32,9 @@ function toSelector(text) {
 /** Removes the innermost `[receiver message]` repeatedly, so that nested sends are read apart. */
 function listSentSelectors(objectiveCSource) {
   const match = /\[([^[\]]+)\]/.exec(objectiveCSource);
-  return match ? [toSelector(match[1]), ...listSentSelectors(objectiveCSource.replace(match[0], 'result'))] : [];
+  return match
+    ? [toSelector(match[1]), ...listSentSelectors(objectiveCSource.replace(match[0], 'result'))]
+    : [];
 }
 
 /** The parser marks a missing token with a zero-width node instead of an ERROR node. */
@@ -45,12 +49,16 @@ beforeAll(() => {
   rmSync(CODEGEN_DIRECTORY, { recursive: true, force: true });
   const codegenScript = 'node_modules/react-native/scripts/generate-codegen-artifacts.js';
   runCommand('node', [codegenScript, '-p', '.', '-t', 'ios', '-o', CODEGEN_DIRECTORY]);
-  const headerPath = readdirSync(CODEGEN_DIRECTORY, { recursive: true }).find((filePath) => filePath.endsWith('/RoleActivationSpec.h'));
+  const headerPath = readdirSync(CODEGEN_DIRECTORY, { recursive: true }).find((filePath) =>
+    filePath.endsWith('/RoleActivationSpec.h'),
+  );
   generatedHeader = readText(`${CODEGEN_DIRECTORY}/${headerPath}`);
 });
 
 test('the adapter implements every method of the generated protocol', () => {
-  const protocolSignatures = listSignatures(/@protocol NativeDeviceSpec[^@]+/.exec(generatedHeader)[0]);
+  const protocolSignatures = listSignatures(
+    /@protocol NativeDeviceSpec[^@]+/.exec(generatedHeader)[0],
+  );
 
   expect(protocolSignatures).not.toEqual([]);
   expect(listSignatures(adapterSource)).toEqual(expect.arrayContaining(protocolSignatures));
@@ -62,15 +70,22 @@ test('the adapter sends exactly the selectors that Swift and codegen declare for
     .map(toSelector)
     .filter((selector) => selector.startsWith('emit'));
 
-  expect(new Set(listSentSelectors(adapterSource))).toEqual(new Set([...swiftSelectors, ...emitterSelectors, ...FOUNDATION_SELECTORS]));
+  expect(new Set(listSentSelectors(adapterSource))).toEqual(
+    new Set([...swiftSelectors, ...emitterSelectors, ...FOUNDATION_SELECTORS]),
+  );
 });
 
 test('the adapter calls a @MainActor class only on the main queue', () => {
   const classNames = listSwiftMatches(/@MainActor\s+[\w ]*\bclass (\w+)/g);
-  const undispatchedSource = adapterSource.replace(/dispatch_async\(dispatch_get_main_queue\(\).+?\n {2}}\);/gs, '');
+  const undispatchedSource = adapterSource.replace(
+    /dispatch_async\(dispatch_get_main_queue\(\).+?\n {2}}\);/gs,
+    '',
+  );
 
   expect(classNames).not.toEqual([]);
-  expect(classNames.filter((className) => undispatchedSource.includes(`[${className}`))).toEqual([]);
+  expect(classNames.filter((className) => undispatchedSource.includes(`[${className}`))).toEqual(
+    [],
+  );
 });
 
 test('every Swift class keeps its module-qualified Objective-C runtime name', () => {

@@ -9,7 +9,6 @@ export function createIosFileSharing(
   nativeDevice: Pick<Spec, 'dismissShareSheet'>,
 ): FileSharing {
   const directory = `${fileSystem.TemporaryDirectoryPath}/exports`;
-  let resolveShare: (() => void) | undefined;
 
   return {
     async appendToFile(fileName, text) {
@@ -25,18 +24,11 @@ export function createIosFileSharing(
       });
     },
 
-    shareFile: (fileName) =>
-      new Promise((resolve, reject) => {
-        resolveShare = resolve;
-        const url = `file://${encodeURI(`${directory}/${fileName}`)}`;
-        shareSheet.share({ url }).then(() => resolve(), reject);
-      }),
-
-    dismissShareSheet() {
-      nativeDevice.dismissShareSheet();
-      // UIKit need not call the completion handler of a sheet that the app dismisses.
-      resolveShare?.();
+    async shareFile(fileName) {
+      await shareSheet.share({ url: encodeURI(`file://${directory}/${fileName}`) });
     },
+
+    dismissShareSheet: () => nativeDevice.dismissShareSheet(),
 
     async deleteFiles() {
       if (await fileSystem.exists(directory)) {

@@ -28,25 +28,37 @@ test.each(['readItem', 'readProtectedItem'])('%s resolves the stored value', asy
   await expect(secureStore[methodName]('item', 'Reason')).resolves.toBe('value');
 });
 
-test.each(['readItem', 'readProtectedItem'])('%s resolves undefined for a missing item', async (methodName) => {
-  keychain.getGenericPassword.mockResolvedValue(false);
+test.each(['readItem', 'readProtectedItem'])(
+  '%s resolves undefined for a missing item',
+  async (methodName) => {
+    keychain.getGenericPassword.mockResolvedValue(false);
 
-  await expect(secureStore[methodName]('item', 'Reason')).resolves.toBeUndefined();
-});
+    await expect(secureStore[methodName]('item', 'Reason')).resolves.toBeUndefined();
+  },
+);
 
 test('shows promptReason as the title of the prompt', async () => {
   await secureStore.readProtectedItem('item', 'Reason');
 
-  expect(keychain.getGenericPassword).toHaveBeenCalledWith({ service: 'item', authenticationPrompt: { title: 'Reason' } });
+  expect(keychain.getGenericPassword).toHaveBeenCalledWith({
+    service: 'item',
+    authenticationPrompt: { title: 'Reason' },
+  });
 });
 
 test.each([
   ['afterFirstUnlock', { accessible: 'AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY' }],
-  ['userPresence', { accessible: 'WHEN_PASSCODE_SET_THIS_DEVICE_ONLY', accessControl: 'USER_PRESENCE' }],
+  [
+    'userPresence',
+    { accessible: 'WHEN_PASSCODE_SET_THIS_DEVICE_ONLY', accessControl: 'USER_PRESENCE' },
+  ],
 ])('writes a device-bound item for the protection %s', async (protection, expectedOptions) => {
   await secureStore.writeItem('item', 'value', protection);
 
-  expect(keychain.setGenericPassword).toHaveBeenCalledWith(expect.any(String), 'value', { ...expectedOptions, service: 'item' });
+  expect(keychain.setGenericPassword).toHaveBeenCalledWith(expect.any(String), 'value', {
+    ...expectedOptions,
+    service: 'item',
+  });
 });
 
 test.each([
@@ -95,12 +107,15 @@ test.each([
   [true, null, 'passcode'],
   [true, 'FACE_ID', 'faceId'],
   [true, 'TOUCH_ID', 'touchId'],
-])('with hasPasscode=%s and biometryType=%s, the unlock method is %s', async (hasPasscode, biometryType, expectedMethod) => {
-  const biometrics = createIosBiometrics({
-    ...keychain,
-    isPasscodeAuthAvailable: async () => hasPasscode,
-    getSupportedBiometryType: async () => biometryType,
-  });
+])(
+  'with hasPasscode=%s and biometryType=%s, the unlock method is %s',
+  async (hasPasscode, biometryType, expectedMethod) => {
+    const biometrics = createIosBiometrics({
+      ...keychain,
+      isPasscodeAuthAvailable: async () => hasPasscode,
+      getSupportedBiometryType: async () => biometryType,
+    });
 
-  await expect(biometrics.getUnlockMethod()).resolves.toBe(expectedMethod);
-});
+    await expect(biometrics.getUnlockMethod()).resolves.toBe(expectedMethod);
+  },
+);

@@ -68,6 +68,15 @@ test('releases the privacy cover after listeners have handled the return', () =>
   expect(events).toEqual(['background', 'active', 'release']);
 });
 
+test('releases the privacy cover without a listener, as after the services failed to start', () => {
+  const { emitStates, releasePrivacyCover } = createLifecycle();
+
+  emitStates('background', 'active');
+  jest.runAllTimers();
+
+  expect(releasePrivacyCover).toHaveBeenCalledTimes(1);
+});
+
 test('keeps the privacy cover when the app leaves again before the release', () => {
   const { emitStates, releasePrivacyCover } = createLifecycle();
 

@@ -32,7 +32,9 @@ export function createIosLifecycle(
     getState: () => toAppState(appState.currentState),
 
     subscribe(listener) {
-      const subscription = appState.addEventListener('change', (state) => listener(toAppState(state)));
+      const subscription = appState.addEventListener('change', (state) =>
+        listener(toAppState(state)),
+      );
       return () => subscription.remove();
     },
   };

@@ -30,13 +30,17 @@ test.each([
   ['AUTHORIZED', 'granted'],
   ['PROVISIONAL', 'granted'],
 ])('reads the authorization status %s as %s', async (statusName, expectedPermission) => {
-  notifyKit.getNotificationSettings.mockResolvedValue({ authorizationStatus: AuthorizationStatus[statusName] });
+  notifyKit.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus[statusName],
+  });
 
   await expect(scheduler.getPermission()).resolves.toBe(expectedPermission);
 });
 
 test('resolves the result of the permission prompt', async () => {
-  notifyKit.requestPermission.mockResolvedValue({ authorizationStatus: AuthorizationStatus.DENIED });
+  notifyKit.requestPermission.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus.DENIED,
+  });
 
   await expect(scheduler.requestPermission()).resolves.toBe('denied');
 });
@@ -46,7 +50,10 @@ test('schedules a notification at its wall time', async () => {
 
   await scheduler.scheduleNotification({ ...NOTIFICATION, wallTimeMs });
 
-  expect(notifyKit.createTriggerNotification).toHaveBeenCalledWith(expect.objectContaining(NOTIFICATION), { type: TriggerType.TIMESTAMP, timestamp: wallTimeMs });
+  expect(notifyKit.createTriggerNotification).toHaveBeenCalledWith(
+    expect.objectContaining(NOTIFICATION),
+    { type: TriggerType.TIMESTAMP, timestamp: wallTimeMs },
+  );
 });
 
 test.each([-1, 0, 500])('postpones a trigger that is due in %d ms', async (delayMs) => {

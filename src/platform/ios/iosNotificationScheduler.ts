@@ -14,7 +14,10 @@ const MIN_TRIGGER_DELAY_MS = 3000;
  * The library replays the tap that launched the app as an ordinary event on its first use, which
  * is before any screen subscribes. getInitialNotification would report that tap a second time.
  */
-function observeTaps({ default: notifyKit, EventType }: NotifyKit): NotificationScheduler['subscribeToTaps'] {
+function observeTaps({
+  default: notifyKit,
+  EventType,
+}: NotifyKit): NotificationScheduler['subscribeToTaps'] {
   const listeners = new Set<(id: string) => void>();
   let undeliveredId: string | undefined;
 
@@ -45,7 +48,10 @@ function observeTaps({ default: notifyKit, EventType }: NotifyKit): Notification
   };
 }
 
-export function createIosNotificationScheduler(library: NotifyKit, clock: Pick<Clock, 'getWallTimeMs'>): NotificationScheduler {
+export function createIosNotificationScheduler(
+  library: NotifyKit,
+  clock: Pick<Clock, 'getWallTimeMs'>,
+): NotificationScheduler {
   const { default: notifyKit, AuthorizationStatus, TriggerType } = library;
 
   function toPermission(settings: NotifyKitLibrary.NotificationSettings): NotificationPermission {

@@ -44,7 +44,9 @@ test('has files after the first open', async () => {
 test('encrypts with AES-256', async () => {
   await volume.openStore(ENCRYPTION_KEY);
 
-  expect(createMmkv).toHaveBeenCalledWith(expect.objectContaining({ encryptionKey: ENCRYPTION_KEY, encryptionType: 'AES-256' }));
+  expect(createMmkv).toHaveBeenCalledWith(
+    expect.objectContaining({ encryptionKey: ENCRYPTION_KEY, encryptionType: 'AES-256' }),
+  );
 });
 
 test('reads a value after a restart', async () => {
@@ -90,7 +92,10 @@ test.each(['setString', 'deleteKey'])('throws when %s fails', async (methodName)
 describe.each([
   { fault: 'a wrong key', encryptionKey: 'wrong-key' },
   { fault: 'a corrupt file that MMKV would discard', selectRecoverableValues: () => ({}) },
-  { fault: 'a corrupt file that MMKV would roll back', selectRecoverableValues: (values) => omit(values, 'newer') },
+  {
+    fault: 'a corrupt file that MMKV would roll back',
+    selectRecoverableValues: (values) => omit(values, 'newer'),
+  },
 ])('with $fault', ({ encryptionKey = ENCRYPTION_KEY, selectRecoverableValues }) => {
   let expectedFiles;
   let store;
@@ -157,8 +162,13 @@ describe('after archiveFiles', () => {
   test('the archive and the new store are excluded from backup', async () => {
     await volume.openStore(ENCRYPTION_KEY);
 
-    const [excludedDirectory] = [...fileSystem.entries].find(([, { options }]) => options?.NSURLIsExcludedFromBackupKey);
+    const [excludedDirectory] = [...fileSystem.entries].find(
+      ([, { options }]) => options?.NSURLIsExcludedFromBackupKey,
+    );
 
-    expect(listFiles().map(({ path }) => path.startsWith(`${excludedDirectory}/`))).toEqual([true, true]);
+    expect(listFiles().map(({ path }) => path.startsWith(`${excludedDirectory}/`))).toEqual([
+      true,
+      true,
+    ]);
   });
 });
