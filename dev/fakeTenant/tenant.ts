@@ -64,6 +64,7 @@ const DEFAULT_SETTINGS: TenantSettings = {
   replicationLagMs: 0,
   reactivationDelayMs: 0,
   pageSize: 1000,
+  ineligibleRoleCount: 0,
   unsupportedExpansions: [],
   signInUserIndex: 0,
   ignoresClaims: false,

@@ -45,6 +45,8 @@ export interface TenantSettings {
   /** How long after its deactivation a role is still refused as a duplicate. */
   reactivationDelayMs: number;
   pageSize: number;
+  /** Roles that appear only among the policies. A real tenant has about 130 roles in all. */
+  ineligibleRoleCount: number;
   /** `$expand` values that are refused with 400. */
   unsupportedExpansions: readonly string[];
   /** The user who signs in, whatever `login_hint` says. */

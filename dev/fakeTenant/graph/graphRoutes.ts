@@ -1,5 +1,4 @@
 import { Hono } from 'hono';
-import uniqBy from 'lodash/uniqBy';
 import type { Grant, GrantRegistry } from '../entra/grants';
 import { getCurrentStatus } from '../pim/roleState';
 import {
@@ -15,11 +14,11 @@ import { createGraphError, createNestedError } from './graphError';
 import {
   buildAssignmentRows,
   buildEligibilityRows,
-  buildPolicyRow,
   buildRequestRow,
   buildRequestRows,
 } from './graphRows';
 import { buildPage } from './odataQuery';
+import { buildPolicyRows } from './policyRows';
 
 const ROLE_MANAGEMENT = 'RoleManagement.ReadWrite.Directory';
 
@@ -118,8 +117,7 @@ export function createGraphRoutes(registry: GrantRegistry): Hono {
     if (!filter.includes('scopeId eq') || !filter.includes('scopeType eq')) {
       throw createNestedError(400, { errorCode: 'MissingProvider', message: 'Filter by scope.' });
     }
-    const roles = uniqBy(tenant.roles, (role) => role.policy);
-    const rows = roles.map((role) => buildPolicyRow(role, req.query('$expand')));
+    const rows = buildPolicyRows(tenant, req.query('$expand'));
     return json(buildPage(rows, req.url, tenant.settings));
   });
 

@@ -98,35 +98,3 @@ export function buildRequestRows(grant: Grant, role: TenantRole): GraphRow[] {
       return change ? [buildRequestRow(grant, request, change)] : [];
     });
 }
-
-export function buildPolicyRow({ id, accessId, policy }: TenantRole, expansion?: string): GraphRow {
-  const enabledRules = [
-    'Justification',
-    ...(policy.requiresMfa ? ['MultiFactorAuthentication'] : []),
-    ...(policy.requiresTicket ? ['Ticketing'] : []),
-  ];
-  const rules = [
-    { id: 'Expiration_Admin_Eligibility', maximumDuration: 'P365D' },
-    { id: 'Enablement_Admin_Assignment', enabledRules: ['MultiFactorAuthentication', 'Ticketing'] },
-    { id: 'Expiration_EndUser_Assignment', maximumDuration: policy.maximumDuration ?? 'PT8H' },
-    { id: 'Enablement_EndUser_Assignment', enabledRules },
-    {
-      id: 'Approval_EndUser_Assignment',
-      setting: {
-        isApprovalRequired: policy.requiresApproval ?? false,
-        approvalMode: 'SingleStage',
-      },
-    },
-    {
-      id: 'AuthenticationContext_EndUser_Assignment',
-      isEnabled: policy.authenticationContext !== undefined,
-      claimValue: policy.authenticationContext ?? null,
-    },
-  ];
-  return {
-    scopeId: accessId ? id : '/',
-    scopeType: accessId ? 'Group' : 'DirectoryRole',
-    roleDefinitionId: accessId ?? id,
-    policy: expansion === 'policy($expand=rules)' ? { rules } : undefined,
-  };
-}
