@@ -44,8 +44,13 @@ function createAccountAuditWriter(auditWriter: AuditWriter, account: Account): A
 export function openTenantAccount(options: TenantAccountOptions): AccountServices {
   const { platform, serverClock, account, authClient, onSessionExpired } = options;
   const storage = createScopedStorage(options.storage, getAccountKeyPrefix(account.key));
+  let isDisposed = false;
 
   async function getAccessToken(rejectedToken?: string): Promise<string> {
+    // After a sign-out, a retry must not continue with the tokens of the account's next sign-in.
+    if (isDisposed) {
+      throw new DirectoryError({ code: 'signInRequired' });
+    }
     const prefersGroupScopes = services.groupSettingStore.getState().areGroupsEnabled;
     try {
       return await authClient.acquireTokenSilent(account, { prefersGroupScopes, rejectedToken });
@@ -90,6 +95,7 @@ export function openTenantAccount(options: TenantAccountOptions): AccountService
   return {
     ...services,
     dispose() {
+      isDisposed = true;
       services.dispose();
       storage.close();
     },
