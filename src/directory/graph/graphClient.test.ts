@@ -134,6 +134,21 @@ describe('throttling', () => {
     });
   });
 
+  describe('during the Retry-After of another request', () => {
+    test.each([
+      ['a read waits', (client) => client.getResource('/other'), 7000],
+      ['a write is sent at once', (client) => client.postResource('/other', {}), 1000],
+    ])('%s', async (_, sendRequest, expectedElapsedMs) => {
+      const { client, requests } = createScriptedClient(buildThrottledResponse(7), buildPage([]));
+      void client.listRows('/rows');
+      await jest.advanceTimersByTimeAsync(1000);
+
+      await settlePromise(sendRequest(client));
+
+      expect(requests.find(({ url }) => url.endsWith('/other')).elapsedMs).toBe(expectedElapsedMs);
+    });
+  });
+
   test.each([429, 503])('a read backs off exponentially after a bare %i', async (status) => {
     const { client, requests } = createScriptedClient(buildResponse(status));
 

@@ -87,3 +87,42 @@ test('the start is omitted until the server time is known', async () => {
 
   expect(body.scheduleInfo).not.toHaveProperty('startDateTime');
 });
+
+describe('a malformed row', () => {
+  const ROW = { roleDefinitionId: 'role1', id: 'r1', action: 'selfActivate', status: 'Granted' };
+  const MALFORMED_ROW = { ...ROW, roleDefinitionId: null };
+
+  const createApi = (...rows) => createGraphDirectoryApi({ listRows: async () => rows });
+
+  test('is omitted from the eligible roles', async () => {
+    expect(await createApi(MALFORMED_ROW, ROW).listEligibleRoles('directoryRole')).toHaveLength(1);
+  });
+
+  test('fails the eligible roles when no other row is valid', async () => {
+    const read = createApi(MALFORMED_ROW).listEligibleRoles('directoryRole');
+
+    await expect(read).rejects.toThrow('code=malformedResponse');
+  });
+
+  test('is omitted from the request history', async () => {
+    expect(await createApi(MALFORMED_ROW, ROW).listRequestHistory(ROLE_TARGET)).toHaveLength(1);
+  });
+
+  test.each([{ action: 'adminAssign' }, { status: 'Denied' }])(
+    'with %j is omitted from the open requests',
+    async (fields) => {
+      const api = createApi({ ...MALFORMED_ROW, ...fields }, ROW);
+
+      expect(await api.listOpenRequests('directoryRole')).toHaveLength(1);
+    },
+  );
+
+  test.each(['listActiveRoles', 'listOpenRequests'])(
+    'that may stand for privilege fails %s',
+    async (methodName) => {
+      const read = createApi(MALFORMED_ROW, ROW)[methodName]('directoryRole');
+
+      await expect(read).rejects.toThrow('code=malformedResponse');
+    },
+  );
+});

@@ -71,6 +71,19 @@ test('an assignment without rules leaves the policy unknown', () => {
   expect(parsePolicies([DIRECTORY_ASSIGNMENT])).toEqual({});
 });
 
+test.each([
+  [
+    'an invalid maximum',
+    { ...DIRECTORY_ASSIGNMENT, policy: { rules: [buildExpirationRule('8')] } },
+  ],
+  ['no role', { ...DIRECTORY_ASSIGNMENT, roleDefinitionId: null }],
+])('an assignment with %s is omitted, and the others are kept', (_, malformedRow) => {
+  const policy = { rules: [buildExpirationRule('PT2H')] };
+  const validRow = { ...DIRECTORY_ASSIGNMENT, roleDefinitionId: 'B2', policy };
+
+  expect(Object.keys(parsePolicies([malformedRow, validRow]))).toEqual(['role:b2']);
+});
+
 test('membership and ownership of a group have their own policies', () => {
   const buildAssignment = (roleDefinitionId, maximumDuration) => ({
     scopeId: 'G1',

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import get from 'lodash/get';
+import keyBy from 'lodash/keyBy';
 import type { PoliciesByKey } from '../directoryApi';
 import { getPolicyKey, type RolePolicy, type RoleTarget } from '../roles';
 import {
@@ -18,13 +18,12 @@ interface AssignmentRow {
   policy: { rules: unknown[] };
 }
 
-/** The union of the fields of the four rules that govern self-activation. */
-interface PolicyRule {
-  maximumDuration?: number;
-  enabledRules?: string[];
-  setting?: { isApprovalRequired?: boolean };
-  isEnabled?: boolean;
-  claimValue?: string;
+/** The four rules that govern self-activation, by ID. Others of their types are for administrators. */
+interface EndUserRules {
+  Expiration_EndUser_Assignment?: { maximumDuration?: number };
+  Enablement_EndUser_Assignment?: { enabledRules?: string[] };
+  Approval_EndUser_Assignment?: { setting?: { isApprovalRequired?: boolean } };
+  AuthenticationContext_EndUser_Assignment?: { isEnabled?: boolean; claimValue?: string };
 }
 
 const parseAssignmentRow = createParser(
@@ -36,33 +35,36 @@ const parseAssignmentRow = createParser(
   }),
 );
 
-const parseRule = createParser(
-  Joi.object<PolicyRule>({
-    maximumDuration: OPTIONAL_DURATION,
-    enabledRules: Joi.array().items(Joi.string().lowercase()).empty(null),
-    setting: Joi.object({ isApprovalRequired: Joi.boolean().empty(null) }).empty(null),
-    isEnabled: Joi.boolean().empty(null),
-    claimValue: OPTIONAL_TEXT,
+const parseEndUserRules = createParser(
+  Joi.object<EndUserRules>({
+    Expiration_EndUser_Assignment: Joi.object({ maximumDuration: OPTIONAL_DURATION }),
+    Enablement_EndUser_Assignment: Joi.object({
+      enabledRules: Joi.array().items(Joi.string().lowercase()).empty(null),
+    }),
+    Approval_EndUser_Assignment: Joi.object({
+      setting: Joi.object({ isApprovalRequired: Joi.boolean().empty(null) }).empty(null),
+    }),
+    AuthenticationContext_EndUser_Assignment: Joi.object({
+      isEnabled: Joi.boolean().empty(null),
+      claimValue: OPTIONAL_TEXT,
+    }),
   }),
 );
 
 function parsePolicy(rules: readonly unknown[]): RolePolicy {
-  // A policy also holds rules of the same types for administrators' assignments.
-  const findEndUserRule = (ruleType: string): PolicyRule =>
-    parseRule(rules.find((rule) => get(rule, 'id') === `${ruleType}_EndUser_Assignment`) ?? {});
-
-  const { maximumDuration = 0 } = findEndUserRule('Expiration');
-  const { enabledRules = [] } = findEndUserRule('Enablement');
-  const authenticationContext = findEndUserRule('AuthenticationContext');
+  const {
+    Expiration_EndUser_Assignment: { maximumDuration = 0 } = {},
+    Enablement_EndUser_Assignment: { enabledRules = [] } = {},
+    Approval_EndUser_Assignment: approvalRule,
+    AuthenticationContext_EndUser_Assignment: contextRule,
+  } = parseEndUserRules(keyBy(rules, 'id'));
 
   return {
     maxDurationMinutes: maximumDuration > 0 ? maximumDuration : undefined,
     requiresTicket: enabledRules.includes('ticketing'),
     requiresMfa: enabledRules.includes('multifactorauthentication'),
-    requiresApproval: findEndUserRule('Approval').setting?.isApprovalRequired ?? false,
-    authenticationContextId: authenticationContext.isEnabled
-      ? authenticationContext.claimValue
-      : undefined,
+    requiresApproval: approvalRule?.setting?.isApprovalRequired ?? false,
+    authenticationContextId: contextRule?.isEnabled ? contextRule.claimValue : undefined,
   };
 }
 

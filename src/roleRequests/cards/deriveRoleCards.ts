@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { getPolicyKey, type Role } from '../../directory/roles';
+import { getPolicyKey, type EligibleRole, type Role } from '../../directory/roles';
 import { MS_PER_MINUTE } from '../../lib/time';
 import type { RoleListsByKind } from '../catalog/roleLists';
 import type { RoleMetadata } from '../catalog/roleMetadata';
@@ -14,6 +14,7 @@ import { overlayRequests, type ActivatedInstance } from './overlayRequests';
 import {
   ENDING_SOON_MS,
   type ActivatedCard,
+  type EligibleCard,
   type RequestCard,
   type RoleCard,
   type RoleCards,
@@ -33,6 +34,13 @@ export function buildRoleCard(role: Role, { policies, scopeNames }: RoleMetadata
     scopeName: target.kind === 'group' ? undefined : scopeNames[target.directoryScopeId ?? '/'],
     policy: policies[getPolicyKey(target)],
   };
+}
+
+/** Runs for every eligible role at every change, so it avoids the cost of object spread. */
+function buildEligibleCard(eligibleRole: EligibleRole, metadata: RoleMetadata): EligibleCard {
+  const { role, eligibilityEndTimeMs, isInherited } = eligibleRole;
+  const { scopeName, policy } = buildRoleCard(role, metadata);
+  return { role, scopeName, policy, eligibilityEndTimeMs, isInherited };
 }
 
 function getActivatedState(
@@ -160,7 +168,7 @@ export function deriveRoleCards(sources: CardSources): RoleCards {
     eligible: allLists
       .flatMap((lists) => lists.eligibleRoles)
       .filter(isUnoccupied)
-      .map((eligibleRole) => ({ ...eligibleRole, ...buildRoleCard(eligibleRole.role, sources) })),
+      .map((eligibleRole) => buildEligibleCard(eligibleRole, sources)),
     activated: sortBy(activated, ({ endTimeMs = Infinity }) => endTimeMs),
     requests: [...openRequests, ...unconfirmedRequests].map((request) =>
       buildRequestCard(request, sources),

@@ -22,10 +22,16 @@ const ENDED_ELSEWHERE = {
   requests: [buildRequest({ action: 'deactivate', progress: buildFailedProgress('notActive') })],
 };
 
-function isPolled({ kind = 'directoryRole', failure, isVisible = true, ...fields }) {
+function isPolled({
+  kind = 'directoryRole',
+  failure,
+  isVisible = true,
+  hasLists = true,
+  ...fields
+}) {
   const sources = buildCardSources(fields);
   const cards = deriveRoleCards(sources);
-  return needsPolling(kind, { cards, requests: sources.requests, failure, isVisible });
+  return needsPolling(kind, { cards, requests: sources.requests, failure, isVisible, hasLists });
 }
 
 test.each([
@@ -36,6 +42,11 @@ test.each([
   ['an expired role', EXPIRED],
   ['a listed role that the service has reported as ended', ENDED_ELSEWHERE],
   ['a transient failure', { failure: { code: 'timeout' } }],
+  [
+    'a transient failure of the first read of a hidden account',
+    { failure: { code: 'timeout' }, isVisible: false, hasLists: false },
+  ],
+  ['a hidden account that has never been read', { isVisible: false, hasLists: false }],
 ])('polls for %s', (_, state) => {
   expect(isPolled(state)).toBe(true);
 });

@@ -10,6 +10,8 @@ interface PollingState {
   failure: DirectoryFailure | undefined;
   /** True when the account is on screen. */
   isVisible: boolean;
+  /** False until the kind's first successful read, so roles may be active without a card. */
+  hasLists: boolean;
 }
 
 /** Returns true when the clock or a deactivation's response contradicts the list behind card. */
@@ -25,7 +27,7 @@ function hasProbablyEnded(card: ActivatedCard, requests: readonly StoredRequest[
 
 /** Returns true when another read of kind can change a card without any action by the user. */
 export function needsPolling(kind: RoleKind, state: PollingState): boolean {
-  const { cards, requests, failure, isVisible } = state;
+  const { cards, requests, failure, isVisible, hasLists } = state;
   const hasKind = ({ role }: { role: Role }): boolean => role.target.kind === kind;
   const isScheduled = ({ localId }: StoredRequest): boolean =>
     cards.requests.some((card) => card.localId === localId && card.state === 'scheduled');
@@ -36,10 +38,10 @@ export function needsPolling(kind: RoleKind, state: PollingState): boolean {
   if (hasPendingRequest) {
     return true;
   }
-  const hasUnsettledCard =
+  // The first read of a visible account is already in flight.
+  const isUnsettled =
+    (!hasLists && !isVisible) ||
     cards.requests.filter(hasKind).some((card) => card.state === 'unconfirmed') ||
     cards.activated.filter(hasKind).some((card) => hasProbablyEnded(card, requests));
-  return failure
-    ? isTransientFailure(failure) && (isVisible || hasUnsettledCard)
-    : hasUnsettledCard;
+  return failure ? isTransientFailure(failure) && (isVisible || isUnsettled) : isUnsettled;
 }

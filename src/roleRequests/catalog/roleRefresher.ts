@@ -12,7 +12,7 @@ import type { RoleMetadataCache } from './roleMetadata';
 
 /**
  * - `paused`: the account has no usable tokens.
- * - `hidden`: another account is on screen. Only unfinished requests and expiries are polled.
+ * - `hidden`: another account is on screen. It is read only when needsPolling says so.
  * - `visible`: also refreshes on foreground, on reconnect and after a transient failure.
  */
 export type RefreshMode = 'paused' | 'hidden' | 'visible';
@@ -87,6 +87,7 @@ export function createRoleRefresher(options: RoleRefresherOptions): RoleRefreshe
         requests: tracker.store.getState().requests,
         failure: catalog.failureStore.getState()[kind],
         isVisible: mode === 'visible',
+        hasLists: kind in catalog.listStore.getState(),
       }),
     );
   }

@@ -25,7 +25,12 @@ function interpretAcceptedActivation(
   // A scheduled request can still be `granted` after its activation has run and ended.
   const hasEnded = endTimeMs !== undefined && endTimeMs <= nowMs;
   return status === 'provisioned' || hasEnded
-    ? { state: 'succeeded', effectiveTimeMs, startTimeMs: startTimeMs ?? nowMs, endTimeMs }
+    ? {
+        state: 'succeeded',
+        effectiveTimeMs,
+        startTimeMs: startTimeMs ?? effectiveTimeMs,
+        endTimeMs,
+      }
     : { state: 'open', status: 'provisioning' };
 }
 

@@ -1,4 +1,9 @@
-import { ACTIVATED, buildFailedProgress, buildRequest } from '../../../test/roleRequests/builders';
+import {
+  ACTIVATED,
+  AWAITING_APPROVAL,
+  buildFailedProgress,
+  buildRequest,
+} from '../../../test/roleRequests/builders';
 import { createJsonStorage } from '../../storage/jsonStorage';
 import { createMemoryKeyValueStore } from '../../storage/memoryKeyValueStore';
 import { createRequestTracker } from './requestTracker';
@@ -33,6 +38,16 @@ test('never changes a final result', async () => {
   await finishRequest(buildFailedProgress('cancelled'));
 
   expect(tracker.store.getState().requests[0].progress).toEqual(ACTIVATED);
+});
+
+test('publishes nothing for an update that repeats the stored progress', () => {
+  tracker.updateRequest(localId, { progress: AWAITING_APPROVAL, requestId: 'request-1' });
+  const listener = jest.fn();
+  tracker.store.subscribe(listener);
+
+  tracker.updateRequest(localId, { progress: { ...AWAITING_APPROVAL }, requestId: 'request-1' });
+
+  expect(listener).not.toHaveBeenCalled();
 });
 
 test('releases a request whose result is in the audit log', async () => {

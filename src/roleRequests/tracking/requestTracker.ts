@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { createActor } from 'xstate';
 import { createStore } from 'zustand/vanilla';
 import type { AuditWriter } from '../../audit/auditWriter';
@@ -11,8 +12,9 @@ import type { RequestUpdate, StoredRequest } from './storedRequest';
 export interface RequestTracker {
   /** Oldest first. */
   store: ReadonlyStore<{ requests: readonly StoredRequest[] }>;
-  /** Writes newRequests to storage without tracking them. Returns false when that fails. */
-  storeRequests(newRequests: readonly StoredRequest[]): boolean;
+  /** Returns false, and tracks none of newRequests, when they cannot be stored. */
+  trackRequestsIfStored(newRequests: readonly StoredRequest[]): boolean;
+  /** Tracks request even when it cannot be stored. */
   trackRequest(request: StoredRequest): void;
   /** Has no effect on a request that is already final. */
   updateRequest(localId: string, update: RequestUpdate): void;
@@ -27,6 +29,11 @@ function restoreRequest(request: StoredRequest): StoredRequest {
   return request.progress.state === 'sending'
     ? { ...request, progress: { state: 'unconfirmed', failure: { code: 'interrupted' } } }
     : request;
+}
+
+function changesRequest({ progress, requestId }: RequestUpdate, request: StoredRequest): boolean {
+  const addsRequestId = requestId !== undefined && request.requestId === undefined;
+  return addsRequestId || !isEqual(progress, request.progress);
 }
 
 export function createRequestTracker(
@@ -68,8 +75,15 @@ export function createRequestTracker(
   return {
     store,
 
-    storeRequests: (newRequests) =>
-      storage.writeValue(REQUESTS_KEY, [...store.getState().requests, ...newRequests]),
+    trackRequestsIfStored(newRequests) {
+      const requests = [...store.getState().requests, ...newRequests];
+      const wasStored = storage.writeValue(REQUESTS_KEY, requests);
+      if (wasStored) {
+        newRequests.forEach(startActor);
+        store.setState({ requests });
+      }
+      return wasStored;
+    },
 
     trackRequest(request) {
       startActor(request);
@@ -77,8 +91,12 @@ export function createRequestTracker(
     },
 
     updateRequest(localId, update) {
-      actorsByLocalId.get(localId)?.send({ type: 'UPDATE', update });
-      publishRequests();
+      const actor = actorsByLocalId.get(localId);
+      // Most polls of an open request report what is already known.
+      if (actor && changesRequest(update, actor.getSnapshot().context.request)) {
+        actor.send({ type: 'UPDATE', update });
+        publishRequests();
+      }
     },
 
     releaseRequest: (localId) => actorsByLocalId.get(localId)?.send({ type: 'RELEASE' }),

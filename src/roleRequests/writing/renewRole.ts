@@ -111,11 +111,9 @@ async function replaceActivation(
   const activation = { action: 'activate', role, details } as const;
   const deactivationRequest = buildStoredRequest(deactivation, context, 'renewal');
   const activationRequest = buildStoredRequest(activation, context, 'renewal');
-  if (!tracker.storeRequests([deactivationRequest, activationRequest])) {
+  if (!tracker.trackRequestsIfStored([deactivationRequest, activationRequest])) {
     return { progress: buildFailure({ code: 'notStored' }, serverClock), wasStored: false };
   }
-  tracker.trackRequest(deactivationRequest);
-  tracker.trackRequest(activationRequest);
   const stepUpExpiryMs = platform.clock.getMonotonicTimeMs() + RETRY_PERIOD_MS;
   await scheduleWarning();
 

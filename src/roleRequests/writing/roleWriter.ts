@@ -73,13 +73,15 @@ export function createRoleWriter(options: RoleWriterOptions): RoleWriter {
     context: SendContext,
   ): Promise<CommandOutcome> {
     const request = buildStoredRequest(command, options, 'app');
-    const wasStored = tracker.storeRequests([request]);
+    const wasStored = tracker.trackRequestsIfStored([request]);
     // Giving up privilege matters more than its record. Gaining privilege does not.
-    if (!wasStored && command.action === 'activate') {
-      return { command, progress: buildFailure({ code: 'notStored' }, serverClock), wasStored };
+    if (!wasStored) {
+      if (command.action === 'activate') {
+        return { command, progress: buildFailure({ code: 'notStored' }, serverClock), wasStored };
+      }
+      tracker.trackRequest(request);
     }
 
-    tracker.trackRequest(request);
     const update = await sendCommand(command, context);
     tracker.updateRequest(request.localId, update);
     if (command.action === 'cancelRequest' && update.progress.state === 'succeeded') {
