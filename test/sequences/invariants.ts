@@ -2,11 +2,15 @@ import range from 'lodash/range';
 import { getCurrentStatus, listHeldInstances } from '../../dev/fakeTenant/pim/roleState';
 import { CLOCK_TOLERANCE_MS } from '../../src/directory/serverClock';
 import { listElevatedCards } from '../../src/roleRequests/cards/roleCards';
-import { listOrganisations } from './simulation';
+import { listOpenAccounts, listOrganisations } from './simulation';
 
 function listMissingRoles({ account, tenant }, hasDeviceClockChanged) {
   const cards = account.cardStore.getState();
-  return listHeldInstances(tenant).filter(({ role, endTimeMs }) => {
+  const listsByKind = account.catalog.listStore.getState();
+  // Until the first read after a sign-in, the screen shows that it is loading, or the failure.
+  const hasLists = ({ role }) => (role.accessId ? 'group' : 'directoryRole') in listsByKind;
+  const instances = listHeldInstances(tenant).filter(hasLists);
+  return instances.filter(({ role, endTimeMs }) => {
     // An Expired card is in Active too, but only a clock error excuses it.
     const mayBeExpired =
       hasDeviceClockChanged || endTimeMs - tenant.getTimeMs() <= CLOCK_TOLERANCE_MS;
@@ -28,7 +32,7 @@ function listPrematureCards({ account, tenant }) {
 
 /** Returns a message for each card that is wrong about privilege. It applies at every moment. */
 export function listCardViolations(simulation) {
-  return listOrganisations(simulation).flatMap((organisation) => [
+  return listOpenAccounts(simulation).flatMap((organisation) => [
     ...listMissingRoles(organisation, simulation.hasDeviceClockChanged).map(
       ({ role }) => `Held role is missing from Active: name=${role.name}`,
     ),

@@ -20,17 +20,24 @@ function isRecordOf({ action, role: { target }, requestId }, url, body) {
         body.includes(target.groupId ?? target.roleDefinitionId);
 }
 
+/** A renewal's prompt authorizes two writes. Any other authorizes the one that it names. */
+function listAuthorizedWrites(promptReason) {
+  return ['Deactivate', 'Activate'].map((verb) => promptReason.replace(/^Renew/, verb));
+}
+
 /**
  * Adds a violation for a write that leaves the device without a stored record, or without a passed
  * prompt of its own. Returns the set that collects the localId of each write.
  */
 export function monitorWrites({ device, violations }) {
   const sentLocalIds = new Set();
-  const unusedPromptReasons = new Set();
+  const authorizedWrites = new Set();
 
   device.subscribe(({ appState, promptResult }, previousState) => {
     if (previousState.appState === 'inactive' && appState === 'active' && promptResult === 'pass') {
-      unusedPromptReasons.add(device.promptReasons.at(-1));
+      listAuthorizedWrites(device.promptReasons.at(-1)).forEach((write) =>
+        authorizedWrites.add(write),
+      );
     }
   });
 
@@ -42,11 +49,11 @@ export function monitorWrites({ device, violations }) {
       violations.push(`Write without a stored record: url=${url}, body=${body}`);
       return;
     }
-    // After a 401 or a 429, the same request is repeated under its first prompt.
+    // After a 401, a 429 or a renewal's refusal, the same request is repeated under its first prompt.
     const isRetry = sentLocalIds.has(record.localId);
-    const promptReason = `${PROMPT_VERBS[record.action]} ${record.role.displayName}`;
-    if (!isRetry && !unusedPromptReasons.delete(promptReason)) {
-      violations.push(`Write without a biometric check: promptReason=${promptReason}`);
+    const write = `${PROMPT_VERBS[record.action]} ${record.role.displayName}`;
+    if (!isRetry && !authorizedWrites.delete(write)) {
+      violations.push(`Write without a biometric check: write=${write}`);
     }
     sentLocalIds.add(record.localId);
   }

@@ -1,4 +1,4 @@
-import { listOrganisations } from './simulation';
+import { listOpenAccounts } from './simulation';
 
 /** A run that misses one of these proves too little, so the test fails. */
 export const REQUIRED_STATES = [
@@ -23,6 +23,9 @@ export const REQUIRED_STATES = [
   'deactivate failed activeDurationTooShort',
   'deactivate failed notReceived',
   'cancelRequest succeeded',
+  'renew succeeded',
+  'renew failed interrupted',
+  'renew unconfirmed interrupted',
   // An approval, slow provisioning, a group and the second organisation.
   'activated Global Administrator',
   'activated Intune Administrator',
@@ -30,16 +33,19 @@ export const REQUIRED_STATES = [
   'activated Security Reader',
 ];
 
+function describeRequest({ action, origin, progress: { state, failure } }) {
+  const command = origin === 'renewal' && action === 'activate' ? 'renew' : action;
+  return failure ? `${command} ${state} ${failure.code}` : `${command} ${state}`;
+}
+
 export function listCurrentStates(simulation) {
-  return listOrganisations(simulation).flatMap(({ account }) => {
+  return listOpenAccounts(simulation).flatMap(({ account }) => {
     const { activated, requests } = account.cardStore.getState();
     const storedRequests = account.requestStore.getState().requests;
     return [
       ...[...activated, ...requests].map(({ state }) => `card ${state}`),
       ...activated.map(({ role }) => `activated ${role.displayName}`),
-      ...storedRequests.map(({ action, progress: { state, failure } }) =>
-        failure ? `${action} ${state} ${failure.code}` : `${action} ${state}`,
-      ),
+      ...storedRequests.map(describeRequest),
     ];
   });
 }

@@ -1,84 +1,31 @@
-import sortBy from 'lodash/sortBy';
-import { listElevatedCards } from '../../src/roleRequests/cards/roleCards';
-import { buildDropCommand } from '../../src/roleRequests/writing/roleCommand';
+import { MAX_RENEWAL_DURATION_MS } from '../../src/roleRequests/writing/renewRole';
 import {
   advanceSeconds,
   getCurrentSession,
   listOrganisations,
   relaunchServices,
-  setReplicationLag,
+  suspendApp,
   TENANTS,
+  updateTenantSettings,
 } from './simulation';
 import { NETWORK_FAULTS } from './steps';
-
-const DETAILS = { durationMinutes: 30, justification: 'Patch rollout' };
-
-/** A stalled response keeps the write in flight until the app is killed. */
-const KILL_FAULTS = {
-  killBeforeDelivery: NETWORK_FAULTS.timeout,
-  killAfterDelivery: NETWORK_FAULTS.processedTimeout,
-};
-
-function failNextRequest({ cloud }, method, fault) {
-  cloud.addFault({ ...fault, method, urlIncludes: '/v1.0/', count: 1 });
-}
-
-/** Returns every command that the current account's cards and "Deactivate all" offer. */
-function listCommands(simulation) {
-  const { status, accountServices } = getCurrentSession(simulation);
-  if (status !== 'signedIn') {
-    return [];
-  }
-  const cards = accountServices.cardStore.getState();
-  const commands = [
-    ...cards.eligible.map(({ role }) => ({ action: 'activate', role, details: DETAILS })),
-    ...listElevatedCards(cards).map(buildDropCommand),
-  ];
-  return sortBy(commands, ({ role }) => role.displayName !== simulation.preferredRoleName);
-}
-
-/** Does not wait for the response, so that later steps run while the write is in flight. */
-async function submitWrite(simulation, action, { cardIndex, promptResult, fault }) {
-  const commands = listCommands(simulation).filter((command) => command.action === action);
-  if (commands.length === 0) {
-    return;
-  }
-  if (fault !== 'none') {
-    failNextRequest(simulation, 'POST', NETWORK_FAULTS[fault] ?? KILL_FAULTS[fault]);
-  }
-  const { writePath, writer } = getCurrentSession(simulation).accountServices;
-  const command = commands[cardIndex % commands.length];
-  simulation.device.setState({ promptResult });
-  void writePath.submitCommands({ commands: [{ writer, command }] });
-  await advanceSeconds(0);
-  simulation.device.setState({ promptResult: 'pass' });
-  if (fault in KILL_FAULTS) {
-    await relaunchServices(simulation);
-  }
-}
+import { failNextRequest, submitWrite } from './submitWrite';
 
 const STEP_HANDLERS = {
-  activate: (simulation, step) => submitWrite(simulation, 'activate', step),
-
-  deactivate: (simulation, step) => submitWrite(simulation, 'deactivate', step),
-
-  cancel: (simulation, step) => submitWrite(simulation, 'cancelRequest', step),
+  activate: submitWrite,
+  deactivate: submitWrite,
+  cancelRequest: submitWrite,
+  renew: submitWrite,
+  suspendApp,
+  updateTenantSettings,
 
   refresh: (simulation) =>
-    void getCurrentSession(simulation).accountServices.refresher.refreshAll(),
+    void getCurrentSession(simulation).accountServices?.refresher.refreshAll(),
 
   advanceClock: (_, { seconds }) => advanceSeconds(seconds),
 
-  async suspendApp({ device }, { seconds }) {
-    device.setState({ appState: 'background' });
-    await advanceSeconds(seconds);
-    device.setState({ appState: 'active' });
-  },
-
   decideRequests: ({ cloud }, { decision }) =>
     TENANTS.forEach(({ domain }) => cloud.decideRequests(decision, domain)),
-
-  setReplicationLag,
 
   setLatency: ({ cloud }, { latencyMs }) => cloud.setLatency(latencyMs),
 
@@ -97,6 +44,12 @@ const STEP_HANDLERS = {
     simulation.device.setState({ isNetworkUntrusted: false });
   },
 
+  /** runStep signs in again afterwards. */
+  async signOut(simulation, { seconds }) {
+    simulation.services.sessionManager.signOut(getCurrentSession(simulation).organisation.id);
+    await advanceSeconds(seconds);
+  },
+
   switchOrganisation(simulation) {
     const currentId = getCurrentSession(simulation).organisation.id;
     const { id } = listOrganisations(simulation).find((other) => other.id !== currentId);
@@ -104,8 +57,8 @@ const STEP_HANDLERS = {
   },
 };
 
-/** A second 401 for one request ends the session, so the user has to sign in again. */
-function signInWhereExpired(simulation) {
+/** A session ends with a sign-out, or with a second 401 for one request. */
+function restartEndedSessions(simulation) {
   listOrganisations(simulation)
     .filter(({ status }) => status !== 'signedIn')
     .forEach(({ id }) => simulation.services.sessionManager.signIn(id));
@@ -119,7 +72,7 @@ function hasExpiryWithinMinute(simulation) {
 
 export async function runStep(simulation, step) {
   await STEP_HANDLERS[step.type](simulation, step);
-  signInWhereExpired(simulation);
+  restartEndedSessions(simulation);
   await advanceSeconds(0);
 }
 
@@ -127,8 +80,8 @@ export async function runStep(simulation, step) {
 export async function settleSimulation(simulation) {
   simulation.cloud.clearFaults();
   simulation.cloud.setLatency(0);
-  // Longer than the timeout of a write in flight.
-  await advanceSeconds(21);
+  // No write stays in flight for longer than a renewal.
+  await advanceSeconds(MAX_RENEWAL_DURATION_MS / 1000);
   await runStep(simulation, { type: 'decideRequests', decision: 'deny' });
   // Longer than the replication lag plus the two minutes that fail an unconfirmed request.
   await advanceSeconds(360);

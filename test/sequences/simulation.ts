@@ -45,16 +45,29 @@ export function getCurrentSession({ services }) {
   return services.sessionManager.store.getState().currentSession;
 }
 
-export function setReplicationLag({ cloud }, { lagSeconds }) {
-  for (const { domain } of TENANTS) {
-    cloud.updateSettings({ replicationLagMs: lagSeconds * 1000 }, domain);
-  }
+/** Omits an organisation between its sign-out and its next sign-in. */
+export function listOpenAccounts(simulation) {
+  return listOrganisations(simulation).filter(({ account }) => account !== undefined);
+}
+
+export function updateTenantSettings({ cloud }, { settings }) {
+  TENANTS.forEach(({ domain }) => cloud.updateSettings(settings, domain));
+}
+
+/** Responses still arrive in the background, but the app's timers do not fire. */
+export async function suspendApp({ device }, { seconds }) {
+  device.setState({ appState: 'background' });
+  await advanceSeconds(seconds);
+  device.setState({ appState: 'active' });
 }
 
 function observeCards(simulation) {
-  for (const { account } of listOrganisations(simulation)) {
-    account.cardStore.subscribe(() => simulation.onCardsChange(simulation));
-  }
+  // A store holds its listeners in a set, so subscribing again has no effect.
+  const listener = () => simulation.onCardsChange(simulation);
+  const subscribeToAccounts = () =>
+    listOpenAccounts(simulation).forEach(({ account }) => account.cardStore.subscribe(listener));
+  subscribeToAccounts();
+  simulation.services.sessionManager.store.subscribe(subscribeToAccounts);
 }
 
 /** Kills the running app, if any, then cold-starts and unlocks it. */
@@ -90,7 +103,7 @@ function cloneDevice({ fetchUrl, keychain, storageFile }) {
 }
 
 /** Returns the time, the tenants and the device to baseline, and launches the app. */
-export async function startSimulation(baseline, { lagSeconds, preferredRoleName }, onCardsChange) {
+export async function startSimulation(baseline, { settings, preferredRoleName }, onCardsChange) {
   jest.setSystemTime(baseline.timeMs);
   resetCloud(baseline.cloud);
   const simulation = {
@@ -102,7 +115,7 @@ export async function startSimulation(baseline, { lagSeconds, preferredRoleName 
     /** Collected instead of thrown, because the app would catch an error from a callback. */
     violations: [],
   };
-  setReplicationLag(simulation, { lagSeconds });
+  updateTenantSettings(simulation, { settings });
   await relaunchServices(simulation);
   return simulation;
 }

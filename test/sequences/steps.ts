@@ -38,6 +38,8 @@ const WRITE_FIELDS = {
     weightValues({ none: 6, killBeforeDelivery: 1, killAfterDelivery: 1 }),
     networkFault,
   ),
+  // Above 0, the app leaves the foreground as soon as the prompt has passed.
+  backgroundSeconds: fc.constantFrom(0, 0, 0, 0, 0, 0, 0, 0, 3, 130),
 };
 
 function defineStep(type, weight, fields = {}) {
@@ -45,22 +47,35 @@ function defineStep(type, weight, fields = {}) {
   return { weight, arbitrary: fc.record(model, { noNullPrototype: true }) };
 }
 
-const lagSeconds = fc.constantFrom(0, 20, 60, 119);
+const settings = fc.record(
+  {
+    replicationLagMs: fc.constantFrom(0, 20_000, 60_000, 119_000),
+    // 150 s outlasts the retries of a renewal.
+    reactivationDelayMs: fc.constantFrom(0, 0, 5000, 100_000, 150_000),
+  },
+  { noNullPrototype: true },
+);
 
 const step = fc.oneof(
   defineStep('activate', 8, WRITE_FIELDS),
   defineStep('deactivate', 5, WRITE_FIELDS),
-  defineStep('cancel', 3, WRITE_FIELDS),
+  defineStep('cancelRequest', 3, WRITE_FIELDS),
+  defineStep('renew', 4, {
+    ...WRITE_FIELDS,
+    failedAction: fc.constantFrom('selfDeactivate', 'selfActivate'),
+  }),
   defineStep('refresh', 2),
   defineStep('advanceClock', 4, { seconds: fc.constantFrom(1, 4, 21, 60, 130) }),
+  defineStep('suspendApp', 2, { seconds: fc.constantFrom(1, 10, 25) }),
   // 301 passes the five-minute rule. 1790 and 1800 reach the end of an activation.
   defineStep('suspendApp', 3, { seconds: fc.constantFrom(110, 301, 301, 1790, 1800) }),
   defineStep('decideRequests', 3, { decision: fc.constantFrom('approve', 'approve', 'deny') }),
-  defineStep('setReplicationLag', 1, { lagSeconds }),
+  defineStep('updateTenantSettings', 1, { settings }),
   defineStep('setLatency', 1, { latencyMs: fc.constantFrom(0, 800, 3000) }),
   defineStep('failNextRead', 2, { fault: networkFault }),
   defineStep('setDeviceClock', 1, { skewMinutes: fc.constantFrom(0, -180, -3, 3, 180) }),
   defineStep('relaunch', 2, { isReadLost: fc.boolean() }),
+  defineStep('signOut', 2, { seconds: fc.constantFrom(0, 1, 25, 130) }),
   defineStep('switchOrganisation', 1),
 );
 
@@ -72,6 +87,6 @@ const preferredRoleName = fc.oneof(
 );
 
 export const sequenceArbitrary = fc.record(
-  { lagSeconds, preferredRoleName, steps: fc.array(step, { maxLength: 20, size: 'max' }) },
+  { settings, preferredRoleName, steps: fc.array(step, { maxLength: 20, size: 'max' }) },
   { noNullPrototype: true },
 );
