@@ -128,6 +128,20 @@ export const SCENARIOS: Scenarios = {
 
   presets: { arrange: addShortcuts, act: () => pressButton('Edit presets') },
   'presets-edit': { arrange: addShortcuts, act: openIncidentPresetEditor },
+  'presets-role-search': {
+    arrange: addShortcuts,
+    async act() {
+      await openIncidentPresetEditor();
+      await enterText('Find a role', 'admin', 'searchbox');
+    },
+  },
+  'presets-delete': {
+    arrange: addShortcuts,
+    async act() {
+      await openIncidentPresetEditor();
+      await pressButton('Delete');
+    },
+  },
   'presets-unsaved-changes': {
     arrange: addShortcuts,
     async act() {

@@ -74,6 +74,8 @@ export const SCENARIOS: Scenarios = {
     async act() {
       await pressButton('Deactivate all');
       await pressControl('switch', 'Include every organisation');
+      // Removes the browser's focus ring.
+      screen.getByRole('switch').blur();
     },
   },
   'organisations-deactivate-results': {

@@ -127,5 +127,28 @@ export const SCENARIOS: Scenarios = {
       }),
     ],
   },
+  'card-deactivating': {
+    tenants: [ELEVATED_TENANT],
+    arrange: ({ cloud }) =>
+      cloud.callControl('addFault', { bodyIncludes: 'selfDeactivate', response: 'stall' }),
+    // A renewal deactivates without a dialog over the card.
+    async act() {
+      await pressButton(/^Renew Exchange/);
+      await enterText('Justification', 'Mail flow incident');
+      await pressButton('Renew');
+      await waitForText('Deactivating');
+    },
+  },
+  'card-deactivation-unconfirmed': {
+    tenants: [ELEVATED_TENANT],
+    arrange: ({ cloud }) =>
+      cloud.callControl('addFault', { bodyIncludes: 'selfDeactivate', response: { status: 500 } }),
+    async act() {
+      await pressButton(/^Deactivate User/);
+      await pressButton('Deactivate');
+      await waitForText('May still be active');
+      await pressButton('Done');
+    },
+  },
   'card-expired': buildOfflineScenario(9),
 };

@@ -48,11 +48,16 @@ export function useEasedValue(targetValue: number, initialValue = targetValue): 
   return value;
 }
 
+/** Has VoiceOver speak message after its current speech, which would otherwise be cut off. */
+export function queueAnnouncement(message: string): void {
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+}
+
 /** Has VoiceOver speak message whenever it changes. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message !== undefined) {
-      AccessibilityInfo.announceForAccessibility(message);
+      queueAnnouncement(message);
     }
   }, [message]);
 }

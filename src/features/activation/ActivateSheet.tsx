@@ -38,7 +38,7 @@ function FavouriteButton({ role }: { role: Role }): ReactElement {
 }
 
 function ActivationFields({ form }: { form: ActivationForm }): ReactElement {
-  const { plan, values, errors, updateValues } = form;
+  const { plan, values, errors, fieldFocus, updateValues } = form;
   const { maxDurationMinutes } = plan.limits;
   const endTimeText = useTickedValue((nowMs) =>
     formatDayAndTime(nowMs + values.durationMinutes * MS_PER_MINUTE, nowMs),
@@ -55,6 +55,7 @@ function ActivationFields({ form }: { form: ActivationForm }): ReactElement {
         onChange={(durationMinutes) => updateValues({ durationMinutes })}
       />
       <JustificationField
+        ref={fieldFocus.registerField('justification')}
         value={values.justification}
         error={errors.justification}
         onChange={(justification) => updateValues({ justification })}

@@ -17,7 +17,7 @@ const UNKNOWN_POLICY_TEXT =
 function describePolicy(policy: RolePolicy | undefined): string[] {
   const signInRequirement = policy?.requiresMfa ? 'MFA' : 'extra verification';
   return [
-    ...(policy?.requiresApproval ? ['Needs approval. Access starts once an approver agrees.'] : []),
+    ...(policy?.requiresApproval ? ['Needs approval. Access starts once approved.'] : []),
     ...(requiresSignIn(policy) ? [`Needs ${signInRequirement}. You may be asked to sign in.`] : []),
   ];
 }

@@ -8,6 +8,7 @@ import {
   type ActivationErrors,
 } from '../../roleRequests/writing/activationRules';
 import { useAccountServices, useRoleCards } from '../../session/serviceHooks';
+import { useFieldFocus, type FieldFocus } from '../../ui';
 import { formatDuration } from '../../ui/format';
 import {
   editDraft,
@@ -24,6 +25,7 @@ export interface ActivationForm {
   plan: ActivationPlan;
   values: Required<ActivationDetails>;
   errors: ActivationErrors;
+  fieldFocus: FieldFocus<keyof ActivationDetails>;
   updateValues(changes: Partial<ActivationDetails>): void;
   /** Returns the normalized details, or shows the errors and returns undefined. */
   submitForm(): ActivationDetails | undefined;
@@ -67,6 +69,7 @@ export function useActivationForm(): ActivationForm {
   const { intent, drafts } = useStore(getActivationDraftStore(account));
   const history = useStore(getActivationHistoryStore(account));
   const cards = useRoleCards();
+  const fieldFocus = useFieldFocus<keyof ActivationDetails>();
   const plan = submittedPlan ?? planActivation(intent, cards);
 
   const values = defaults(
@@ -86,13 +89,18 @@ export function useActivationForm(): ActivationForm {
       durationMinutes: describeDurationRefusal(intent, values.durationMinutes, plan),
       ...(showsErrors && validation.errors),
     },
+    fieldFocus,
     updateValues: (changes) => editDraft(account, intent, changes),
 
     submitForm() {
       sheetStore.setState({ showsErrors: true });
-      const { details } = validation;
+      const { details, errors } = validation;
+      if (!details) {
+        fieldFocus.focusFirstInvalidField(errors);
+        return undefined;
+      }
       // The remembered ticket system means nothing without a number.
-      return details && { ...details, ticketSystem: details.ticketNumber && details.ticketSystem };
+      return { ...details, ticketSystem: details.ticketNumber && details.ticketSystem };
     },
   };
 }

@@ -56,7 +56,10 @@ export function DeactivateDialog({ navigation, route }: ScreenProps<'Deactivate'
   const unlockMethod = useUnlockMethod();
   const selection = useDeactivationSelection(route.params);
   const { items, isDeactivateAll, otherRoleCount } = selection;
-  const { title, message, action } = selectTexts(selection);
+  const texts = selectTexts(selection);
+  const { title, message, action } = texts;
+  // For one request, the title already says what will happen.
+  const describeItem = texts === TEXTS.request ? undefined : describePlannedItem;
 
   function closeWithToast(): void {
     const roleName = items[0]?.card.role.displayName ?? 'Role';
@@ -84,7 +87,7 @@ export function DeactivateDialog({ navigation, route }: ScreenProps<'Deactivate'
                 />
               </View>
             )}
-            <DeactivationList items={items} describeItem={describePlannedItem} />
+            <DeactivationList items={items} describeItem={describeItem} />
           </>
         ),
         buttons: (

@@ -74,9 +74,12 @@ export function DeactivationDialog({
   const navigation = useAppNavigation();
   const { phase, items } = deactivation;
   const summary = phase === 'finished' ? summarizeDeactivation(items) : undefined;
-  useAnnouncement(summary?.title);
+  const heading = summary ?? SENDING_HEADING;
+  const isConfirming = phase === 'confirming' || phase === 'verifying';
+  useAnnouncement(isConfirming ? undefined : heading.title);
+  useAnnouncement(summary?.message);
 
-  if (phase === 'confirming' || phase === 'verifying') {
+  if (isConfirming) {
     return (
       <Dialog
         accessibilityLabel={confirmation.heading.title}
@@ -99,7 +102,6 @@ export function DeactivationDialog({
     );
   }
 
-  const heading = summary ?? SENDING_HEADING;
   return (
     <Dialog
       accessibilityLabel={heading.title}

@@ -9,7 +9,7 @@ import type { DeactivationItem } from './deactivationItems';
 
 interface DeactivationListProps {
   items: readonly DeactivationItem[];
-  describeItem: (item: DeactivationItem) => RoleStatus;
+  describeItem?: (item: DeactivationItem) => RoleStatus;
 }
 
 /** Groups the rows by organisation unless all of them belong to the one on screen. */
@@ -21,7 +21,7 @@ export function DeactivationList({ items, describeItem }: DeactivationListProps)
     <View key={accountKey}>
       {hasHeadings && <FieldLabel label={accountItems[0]?.organisationName ?? ''} />}
       <RoleStatusList
-        rows={accountItems.map((item) => ({ card: item.card, ...describeItem(item) }))}
+        rows={accountItems.map((item) => ({ card: item.card, ...describeItem?.(item) }))}
       />
     </View>
   ));

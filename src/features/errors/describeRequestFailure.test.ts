@@ -36,6 +36,15 @@ test('codes and IDs go in the details', () => {
   );
 });
 
+test("the service's message about a missing licence goes in the details", () => {
+  const failure = { code: 'missingLicence', httpStatus: 400, serviceMessage: 'P2 is required.' };
+
+  expect(describeRequestFailure(failure)).toMatchObject({
+    message: 'Ask an administrator for Microsoft Entra ID P2 or ID Governance.',
+    details: 'Message: P2 is required.\nHTTP status: 400',
+  });
+});
+
 test("a failed sign-in for claims shows the identity service's cause", () => {
   const authFailure = { code: 'conditionalAccess', serviceMessage: 'The device is unmanaged.' };
 

@@ -118,7 +118,11 @@ export function describeRequestFailure(failure: RequestFailure): ErrorText {
     return describeAuthFailure(failure.authFailure);
   }
   const diagnostics: ResponseDiagnostics = 'httpStatus' in failure ? failure : {};
-  return addServiceText(selectText(failure), diagnostics.serviceMessage, {
+  const { serviceMessage } = diagnostics;
+  // For a missing licence, serviceMessage only repeats the advice.
+  const isRedundant = failure.code === 'missingLicence';
+  return addServiceText(selectText(failure), isRedundant ? undefined : serviceMessage, {
+    Message: isRedundant ? serviceMessage : undefined,
     Code: diagnostics.serviceCode,
     'HTTP status': diagnostics.httpStatus,
     'Request ID': diagnostics.correlationId,

@@ -54,7 +54,7 @@ export function addServiceText(
   return {
     title,
     message:
-      serviceMessage === undefined ? message : `${message} Microsoft says: ${serviceMessage}`,
+      serviceMessage === undefined ? message : `${message}\nMicrosoft says: ${serviceMessage}`,
     details: Object.entries(diagnostics)
       .flatMap(([label, value]) => (value === undefined ? [] : `${label}: ${value}`))
       .join('\n'),

@@ -2,7 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { AccountServices } from '../../session/accountServices';
-import { Badge, Icon, IconButton, IconTile, SPACING, Text, Touchable, useTheme } from '../../ui';
+import {
+  Badge,
+  Icon,
+  IconButton,
+  IconTile,
+  SPACING,
+  Text,
+  Touchable,
+  useIsLargeText,
+  useTheme,
+} from '../../ui';
 import { formatDayAndTime } from '../../ui/format';
 import { countPrivileges } from './countPrivileges';
 import type { OrganisationSummary } from './useOrganisationSummaries';
@@ -63,12 +73,26 @@ export function OrganisationRow({
   onEdit,
 }: OrganisationRowProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { name, accountServices } = summary;
+  const checkmark = isCurrent && (
+    <View style={styles.checkmark}>
+      <Icon name="checkmark" size={20} color={colors.brandText} />
+    </View>
+  );
   return (
     <View style={styles.row}>
-      <Touchable role="radio" aria-checked={isCurrent} style={styles.choice} onPress={onSelect}>
-        <IconTile icon="buildingFilled" tint={isCurrent ? 'brand' : 'platinum'} />
-        <View style={styles.text}>
+      <Touchable
+        role="radio"
+        aria-checked={isCurrent}
+        style={[styles.choice, isLargeText && styles.stackedChoice]}
+        onPress={onSelect}
+      >
+        <View style={styles.tileRow}>
+          <IconTile icon="buildingFilled" tint={isCurrent ? 'brand' : 'platinum'} />
+          {isLargeText && checkmark}
+        </View>
+        <View style={!isLargeText && styles.text}>
           <Text variant="body1Strong">{name}</Text>
           {accountServices && (
             <Text variant="caption1" color="textSecondary">
@@ -83,13 +107,11 @@ export function OrganisationRow({
             )}
           </View>
         </View>
-        {isCurrent && (
-          <View style={styles.checkmark}>
-            <Icon name="checkmark" size={20} color={colors.brandText} />
-          </View>
-        )}
+        {!isLargeText && checkmark}
       </Touchable>
-      <IconButton icon="moreHorizontal" accessibilityLabel={`Edit ${name}`} onPress={onEdit} />
+      <View style={isLargeText && styles.cornerButton}>
+        <IconButton icon="moreHorizontal" accessibilityLabel={`Edit ${name}`} onPress={onEdit} />
+      </View>
     </View>
   );
 }
@@ -103,6 +125,9 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.l,
     paddingVertical: SPACING.m,
   },
+  stackedChoice: { flexDirection: 'column', gap: SPACING.s, paddingRight: SPACING.m },
+  tileRow: { flexDirection: 'row', gap: SPACING.m },
+  cornerButton: { position: 'absolute', top: 10, right: SPACING.xs },
   text: { flex: 1 },
   checkmark: { alignSelf: 'center' },
   statuses: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginTop: 6 },

@@ -7,7 +7,7 @@ import {
   FALLBACK_MAX_DURATION_MINUTES,
   getActivationLimits,
 } from '../../roleRequests/writing/activationRules';
-import { useAccountServices } from '../../session/serviceHooks';
+import { useAccountServices, useServices } from '../../session/serviceHooks';
 import {
   Button,
   FieldError,
@@ -16,16 +16,19 @@ import {
   Sheet,
   TextField,
   TextLink,
+  useFieldFocus,
   useToaster,
 } from '../../ui';
 import { DurationField } from '../activation/fields/DurationField';
 import { JustificationField } from '../activation/fields/JustificationField';
 import { usePresetDraft } from './presetDraft';
 import { PresetRolePicker } from './PresetRolePicker';
-import { deletePreset, getPresetStore, savePreset, validatePreset } from './presets';
+import { deletePreset, getPresetStore, savePreset, validatePreset, type Preset } from './presets';
 
 export function EditPresetSheet({ navigation }: ScreenProps<'EditPreset'>): ReactElement {
   const account = useAccountServices();
+  const { haptics } = useServices().platform;
+  const fieldFocus = useFieldFocus<keyof Preset>();
   const { showToast } = useToaster();
   const { draft, isRestored, editDraft, discardEdits } = usePresetDraft();
   const { presets } = useStore(getPresetStore(account));
@@ -44,17 +47,20 @@ export function EditPresetSheet({ navigation }: ScreenProps<'EditPreset'>): Reac
 
   function saveDraft(): void {
     setShowsErrors(true);
-    if (validation.preset) {
-      savePreset(account, validation.preset);
-      discardEdits();
-      showToast({
-        tone: 'success',
-        icon: 'flashFilled',
-        title: 'Preset saved',
-        message: 'It’s at the top of Eligible.',
-      });
-      navigation.goBack();
+    if (!validation.preset) {
+      haptics.playFeedback('error');
+      fieldFocus.focusFirstInvalidField(validation.errors);
+      return;
     }
+    savePreset(account, validation.preset);
+    discardEdits();
+    showToast({
+      tone: 'success',
+      icon: 'flashFilled',
+      title: 'Preset saved',
+      message: 'It’s at the top of Eligible.',
+    });
+    navigation.goBack();
   }
 
   function confirmDeletion(): void {
@@ -104,8 +110,9 @@ export function EditPresetSheet({ navigation }: ScreenProps<'EditPreset'>): Reac
         </Notice>
       )}
       <TextField
+        ref={fieldFocus.registerField('name')}
         label="Name"
-        placeholder="Incident response"
+        placeholder="For example, On call"
         returnKeyType="done"
         value={draft.name}
         error={errors.name}
@@ -117,12 +124,17 @@ export function EditPresetSheet({ navigation }: ScreenProps<'EditPreset'>): Reac
         onChange={(durationMinutes) => editDraft({ durationMinutes })}
       />
       <JustificationField
+        ref={fieldFocus.registerField('justification')}
         label="Justification (optional)"
         value={draft.justification}
         error={errors.justification}
         onChange={(justification) => editDraft({ justification })}
       />
-      <PresetRolePicker selectedRoles={draft.roles} onChange={(roles) => editDraft({ roles })} />
+      <PresetRolePicker
+        selectedRoles={draft.roles}
+        error={errors.roles}
+        onChange={(roles) => editDraft({ roles })}
+      />
     </Sheet>
   );
 }

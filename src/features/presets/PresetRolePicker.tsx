@@ -6,14 +6,24 @@ import { useStore } from 'zustand';
 import type { Role } from '../../directory/roles';
 import { defineRouteStore } from '../../navigation/routeStore';
 import { buildRoleCard } from '../../roleRequests/cards/deriveRoleCards';
-import { useAccountServices } from '../../session/serviceHooks';
-import { Checkmark, FieldLabel, SearchField, SPACING, Text, Touchable } from '../../ui';
+import { useAccountServices, useServices } from '../../session/serviceHooks';
+import {
+  Checkmark,
+  FieldLabel,
+  SearchField,
+  SPACING,
+  Text,
+  Touchable,
+  useFieldVisibility,
+} from '../../ui';
 import { describeScope } from '../roleDisplay/describeRole';
 import { RoleHeading } from '../roleDisplay/RoleHeading';
 import { searchRoles } from '../roles/eligible/searchRoles';
 
 interface PresetRolePickerProps {
   selectedRoles: readonly Role[];
+  /** Scrolls the picker into view. The sheet shows the text, because the picker is taller than it. */
+  error?: string;
   onChange: (roles: readonly Role[]) => void;
 }
 
@@ -22,12 +32,19 @@ const MAX_UNSELECTED_ROW_COUNT = 20;
 
 const useSearchStore = defineRouteStore({ searchText: '' });
 
-export function PresetRolePicker({ selectedRoles, onChange }: PresetRolePickerProps): ReactElement {
+export function PresetRolePicker({
+  selectedRoles,
+  error,
+  onChange,
+}: PresetRolePickerProps): ReactElement {
   const { catalog, metadataStore } = useAccountServices();
+  const { haptics } = useServices().platform;
   const listsByKind = useStore(catalog.listStore);
   const metadata = useStore(metadataStore);
   const searchStore = useSearchStore();
   const { searchText } = useStore(searchStore);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const pickerRef = useFieldVisibility(isSearchFocused, error);
   // The roles selected at the start come first, and rows keep their position when toggled.
   const [initialRoles] = useState(selectedRoles);
   const eligibleRoles = useMemo(
@@ -48,13 +65,19 @@ export function PresetRolePicker({ selectedRoles, onChange }: PresetRolePickerPr
   );
   const hiddenCount = matchingCards.length - visibleCards.length;
 
+  function toggleRole(role: Role): void {
+    haptics.playFeedback('selection');
+    onChange(xorBy(selectedRoles, [role], 'key'));
+  }
+
   return (
-    <View style={styles.picker}>
+    <View ref={pickerRef} collapsable={false} style={styles.picker}>
       <FieldLabel label="Roles" hint={`${selectedRoles.length} selected`} />
       <SearchField
         label="Find a role"
         value={searchText}
         onChangeText={(text) => searchStore.setState({ searchText: text })}
+        onFocusChange={setIsSearchFocused}
       />
       {visibleCards.map((card) => (
         <Touchable
@@ -62,14 +85,14 @@ export function PresetRolePicker({ selectedRoles, onChange }: PresetRolePickerPr
           role="checkbox"
           aria-checked={isSelected(card.role)}
           style={styles.row}
-          onPress={() => onChange(xorBy(selectedRoles, [card.role], 'key'))}
+          onPress={() => toggleRole(card.role)}
         >
           <RoleHeading
             role={card.role}
             caption={describeScope(card)}
             note={isEligible(card.role) ? undefined : 'No longer eligible'}
             noteColor="warning"
-            trailing={<Checkmark isChecked={isSelected(card.role)} />}
+            mark={<Checkmark isChecked={isSelected(card.role)} />}
           />
         </Touchable>
       ))}

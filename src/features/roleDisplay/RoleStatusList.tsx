@@ -1,7 +1,16 @@
 import { Fragment, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { RoleCard } from '../../roleRequests/cards/roleCards';
-import { Divider, ErrorDetails, Icon, SPACING, Text, useTheme } from '../../ui';
+import {
+  Divider,
+  ErrorDetails,
+  Icon,
+  SPACING,
+  Text,
+  TILE_SIZES,
+  useIsLargeText,
+  useTheme,
+} from '../../ui';
 import { describeScope } from './describeRole';
 import { memoByValue } from './memoByValue';
 import { RoleHeading } from './RoleHeading';
@@ -33,6 +42,7 @@ const StatusRow = memoByValue(function StatusRow({
   details,
 }: RoleStatusRow): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const appearance = mark === undefined || mark === 'busy' ? undefined : MARKS[mark];
   return (
     <View style={styles.row}>
@@ -41,7 +51,7 @@ const StatusRow = memoByValue(function StatusRow({
         caption={describeScope(card)}
         note={label}
         noteColor={appearance?.color}
-        trailing={
+        mark={
           mark === 'busy' ? (
             <ActivityIndicator aria-hidden color={colors.textSecondary} />
           ) : (
@@ -50,7 +60,7 @@ const StatusRow = memoByValue(function StatusRow({
         }
       />
       {message !== undefined && (
-        <View>
+        <View style={!isLargeText && styles.indented}>
           <Text variant="caption1">{message}</Text>
           <ErrorDetails details={details} />
         </View>
@@ -75,4 +85,6 @@ export function RoleStatusList({ rows }: { rows: readonly RoleStatusRow[] }): Re
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.s, paddingVertical: 10 },
+  /** Aligns with the role's name. */
+  indented: { marginLeft: TILE_SIZES.medium.width + SPACING.m },
 });

@@ -6,6 +6,7 @@ import {
   Notice,
   StatusMessage,
   TextLink,
+  useAnnouncement,
   type StatusMessageProps,
 } from '../../ui';
 import { describeRequestFailure } from '../errors/describeRequestFailure';
@@ -24,6 +25,7 @@ const APPEARANCES: Partial<
 /** Takes the place of the lists when there is no cache to show. */
 export function ListFailureMessage({ failure }: { failure: DirectoryFailure }): ReactElement {
   const { title, message, details } = describeRequestFailure(failure);
+  useAnnouncement(title);
   return (
     <StatusMessage
       icon="errorCircleFilled"

@@ -50,10 +50,16 @@ export function RoleFlatList<Item extends RoleListItem>(
       testID="roleList"
       tabIndex={0}
       data={props.items}
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <>
           {item.sectionTitle !== undefined && (
-            <SectionHeader title={item.sectionTitle} style={styles.sectionHeader} />
+            <SectionHeader
+              title={item.sectionTitle}
+              style={[
+                styles.sectionHeader,
+                index === 0 && !props.header && styles.topSectionHeader,
+              ]}
+            />
           )}
           {props.renderItem(item)}
         </>
@@ -83,4 +89,5 @@ export function RoleFlatList<Item extends RoleListItem>(
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: SPACING.l, paddingTop: SPACING.m },
   sectionHeader: { marginTop: SPACING.l, marginBottom: SPACING.s },
+  topSectionHeader: { marginTop: SPACING.xs },
 });

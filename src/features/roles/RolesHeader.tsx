@@ -31,7 +31,11 @@ const NOT_STARTED_STATES: readonly ElevatedCard['state'][] = [
 
 /** Counts the roles that the user holds, or may hold, at this moment. */
 function countHeldRoles(cards: RoleCards): number {
-  return listElevatedCards(cards).filter(({ state }) => !NOT_STARTED_STATES.includes(state)).length;
+  const heldCards = listElevatedCards(cards).filter(
+    ({ state }) => !NOT_STARTED_STATES.includes(state),
+  );
+  // A role has two cards while it renews.
+  return new Set(heldCards.map(({ role }) => role.key)).size;
 }
 
 export function RolesHeader(): ReactElement {

@@ -47,7 +47,11 @@ export function Notice(props: NoticeProps): ReactElement {
         <ErrorDetails details={details} />
         {Boolean(children) && <View style={styles.actions}>{children}</View>}
       </View>
-      {hasChevron && <Icon name="chevronRight" size={18} color={foreground} />}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevronRight" size={18} color={foreground} />
+        </View>
+      )}
     </View>
   );
 }
@@ -55,5 +59,6 @@ export function Notice(props: NoticeProps): ReactElement {
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: SPACING.s, padding: SPACING.m, borderRadius: RADIUS.button },
   body: { flex: 1, gap: SPACING.xxs },
+  chevron: { alignSelf: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../accessibility';
 import type { IconName } from '../icons/Icon';
 import { IconTile } from '../icons/IconTile';
 import { SPACING } from '../theme/metrics';
@@ -19,8 +20,11 @@ export interface StatusMessageProps {
 
 export function StatusMessage(props: StatusMessageProps): ReactElement {
   const { icon, tint, title, message, size = 'hero', children } = props;
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.container, size === 'hero' && styles.hero]}>
+    <View
+      style={[styles.container, size === 'hero' && styles.hero, isLargeText && styles.fullWidth]}
+    >
       <IconTile icon={icon} tint={tint} size={size} />
       <View style={styles.text}>
         <Text role="heading" variant="title2" isCentered>
@@ -46,5 +50,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.xxl,
   },
+  fullWidth: { paddingHorizontal: 0 },
   text: { alignSelf: 'stretch', gap: SPACING.s },
 });

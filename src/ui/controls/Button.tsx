@@ -45,7 +45,7 @@ function getButtonColors({ colors, tints }: Theme, appearance: ButtonAppearance)
 }
 
 function getDisabledColors({ colors }: Theme, appearance: ButtonAppearance): ColorPair {
-  const background = appearance === 'plain' ? 'transparent' : colors.fillOnCanvas;
+  const background = appearance === 'plain' ? 'transparent' : colors.fillDisabled;
   return { foreground: colors.textDisabled, background };
 }
 

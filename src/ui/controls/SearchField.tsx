@@ -11,9 +11,15 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocusChange?: (isFocused: boolean) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  onFocusChange,
+}: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const recordActivity = use(UserActivityContext);
@@ -32,6 +38,8 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         returnKeyType="search"
         value={value}
         style={styles.input}
+        onFocus={() => onFocusChange?.(true)}
+        onBlur={() => onFocusChange?.(false)}
         onChangeText={(text) => {
           recordActivity();
           onChangeText(text);

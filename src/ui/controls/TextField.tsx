@@ -1,14 +1,6 @@
-import {
-  use,
-  useEffect,
-  useRef,
-  useState,
-  type ComponentRef,
-  type ReactElement,
-  type Ref,
-} from 'react';
+import { use, useState, type ComponentRef, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { RevealFieldContext } from '../layout/ScrollContent';
+import { useFieldVisibility } from '../layout/useFieldVisibility';
 import { MONOSPACE_FONT, RADIUS, SPACING, TYPOGRAPHY } from '../theme/metrics';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { UserActivityContext } from '../userActivity';
@@ -31,15 +23,9 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { label, hint, error, isMonospace, style, onBlur, onChangeText, ...inputProps } = props;
   const styles = useStyles();
   const { colors, isDark } = useTheme();
-  const revealField = use(RevealFieldContext);
   const recordActivity = use(UserActivityContext);
-  const containerRef = useRef<ComponentRef<typeof View>>(null);
   const [isFocused, setIsFocused] = useState(false);
-  useEffect(() => {
-    if (error !== undefined) {
-      revealField(containerRef.current);
-    }
-  }, [error, revealField]);
+  const containerRef = useFieldVisibility(isFocused, error);
 
   return (
     <View ref={containerRef} collapsable={false} style={[styles.container, style]}>
@@ -58,10 +44,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           isFocused && styles.focused,
           error !== undefined && styles.invalid,
         ]}
-        onFocus={() => {
-          setIsFocused(true);
-          revealField(containerRef.current);
-        }}
+        onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);
@@ -92,7 +75,8 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     fontSize: TYPOGRAPHY.body1.fontSize,
   },
   monospace: { fontFamily: MONOSPACE_FONT, fontSize: 14 },
-  multiline: { minHeight: 76, paddingTop: SPACING.m, paddingBottom: SPACING.m },
+  // maxHeight keeps the whole field above the keyboard on the smallest iPhone.
+  multiline: { minHeight: 76, maxHeight: 160, paddingTop: SPACING.m, paddingBottom: SPACING.m },
   readOnly: { backgroundColor: tints.neutral.background, color: colors.textSecondary },
   focused: { borderColor: colors.brandText, outlineColor: colors.brandText, outlineWidth: 1 },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger, outlineWidth: 1 },

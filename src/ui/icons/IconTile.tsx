@@ -4,7 +4,7 @@ import { RADIUS } from '../theme/metrics';
 import { useTheme, type Tint } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 
-const TILE_SIZES = {
+export const TILE_SIZES = {
   small: { width: 32, borderRadius: RADIUS.pill, iconSize: 18 },
   medium: { width: 40, borderRadius: RADIUS.control, iconSize: 22 },
   large: { width: 64, borderRadius: RADIUS.pill, iconSize: 32 },

@@ -1,7 +1,7 @@
 import noop from 'lodash/noop';
 import {
   createContext,
-  useCallback,
+  useMemo,
   useRef,
   useState,
   type ComponentRef,
@@ -21,8 +21,17 @@ interface ScrollContentProps {
   children: ReactNode;
 }
 
-/** A TextField passes its container to this when it gains focus or an error. */
-export const RevealFieldContext = createContext<(field: ViewHandle | null) => void>(noop);
+interface FieldScroller {
+  /** Sets the view that is kept above the keyboard, and scrolls to it. */
+  setFocusedField: (field: ViewHandle | null) => void;
+  /** Scrolls to field, unless another field has the focus. */
+  revealField: (field: ViewHandle | null) => void;
+}
+
+export const FieldScrollerContext = createContext<FieldScroller>({
+  setFocusedField: noop,
+  revealField: noop,
+});
 
 /** A padded scrolling column that keeps the focused TextField in view when the keyboard opens. */
 export function ScrollContent({
@@ -32,21 +41,33 @@ export function ScrollContent({
 }: ScrollContentProps): ReactElement {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<ViewHandle>(null);
-  const revealedFieldRef = useRef<ViewHandle>(null);
+  const focusedFieldRef = useRef<ViewHandle>(null);
   const metricsRef = useRef({ offset: 0, viewportHeight: Infinity, contentHeight: 0 });
   const [isOverflowing, setIsOverflowing] = useState(false);
 
-  const revealField = useCallback((field: ViewHandle | null) => {
-    revealedFieldRef.current = field;
-    if (!field || !contentRef.current) {
-      return;
-    }
-    field.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const minOffset = top + height + SPACING.l - metricsRef.current.viewportHeight;
-      if (metricsRef.current.offset < minOffset) {
-        scrollViewRef.current?.scrollTo({ y: minOffset });
+  const fieldScroller = useMemo((): FieldScroller => {
+    function revealField(field: ViewHandle | null): void {
+      if (!contentRef.current) {
+        return;
       }
-    });
+      (focusedFieldRef.current ?? field)?.measureLayout(
+        contentRef.current,
+        (_left, top, _width, height) => {
+          const { offset, viewportHeight } = metricsRef.current;
+          const minOffset = top + height + SPACING.l - viewportHeight;
+          const maxOffset = Math.max(0, top - SPACING.s);
+          // maxOffset is applied last, so that a field taller than the viewport shows its top.
+          scrollViewRef.current?.scrollTo({ y: Math.min(Math.max(offset, minOffset), maxOffset) });
+        },
+      );
+    }
+    return {
+      revealField,
+      setFocusedField(field) {
+        focusedFieldRef.current = field;
+        revealField(field);
+      },
+    };
   }, []);
 
   function updateMetrics(changes: Partial<typeof metricsRef.current>): void {
@@ -67,12 +88,15 @@ export function ScrollContent({
         onScroll={({ nativeEvent }) => updateMetrics({ offset: nativeEvent.contentOffset.y })}
         onContentSizeChange={(_width, contentHeight) => updateMetrics({ contentHeight })}
         onLayout={({ nativeEvent }) => {
+          const hasShrunk = nativeEvent.layout.height < metricsRef.current.viewportHeight;
           updateMetrics({ viewportHeight: nativeEvent.layout.height });
-          revealField(revealedFieldRef.current);
+          if (hasShrunk) {
+            fieldScroller.revealField(focusedFieldRef.current);
+          }
         }}
       >
         <View ref={contentRef} collapsable={false} style={[styles.content, style]}>
-          <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
+          <FieldScrollerContext value={fieldScroller}>{children}</FieldScrollerContext>
         </View>
       </ScrollView>
       {hasOverflowDivider && isOverflowing && <Divider inset={0} />}

@@ -1,7 +1,7 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { MAX_BAR_TEXT_SCALE } from '../accessibility';
+import { MAX_BAR_TEXT_SCALE, useIsLargeText } from '../accessibility';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { BLACK } from '../theme/brandColors';
@@ -15,6 +15,7 @@ import { ScrollContent } from './ScrollContent';
 interface SheetProps {
   title: string;
   subtitle?: string;
+  /** A decorative tile, which gives its width to the title at large text sizes. */
   leading?: ReactNode;
   /** An IconButton beside Close. */
   action?: ReactNode;
@@ -30,7 +31,9 @@ interface SheetProps {
 export function Sheet(props: SheetProps): ReactElement {
   const { title, subtitle, leading, action, background = 'canvas', buttons, onClose } = props;
   const styles = useStyles();
-  const backgroundColor = useTheme().colors[background];
+  const { colors } = useTheme();
+  const backgroundColor = background === 'canvas' ? colors.sheetCanvas : colors.surface;
+  const isLargeText = useIsLargeText();
   const { topBanner, bottomBanner, toast } = use(ScreenChromeContext);
 
   return (
@@ -40,7 +43,7 @@ export function Sheet(props: SheetProps): ReactElement {
         {/* A formSheet resizes a ScrollView that is its first descendant, so this comes first. */}
         <View style={styles.grabber} />
         <View style={styles.header}>
-          {leading}
+          {!isLargeText && leading}
           <View style={styles.fill}>
             <Text role="heading" variant="title3" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
               {title}

@@ -10,10 +10,12 @@ export interface ColorPair {
 export const LIGHT_PALETTE = {
   neutrals: {
     canvas: lightTokens.neutralBackgroundCanvas.rest,
+    sheetCanvas: lightTokens.neutralBackgroundCanvas.rest,
     surface: lightTokens.neutralBackground2.rest,
     surfacePressed: lightTokens.neutralBackground2.selected,
     raisedSurface: lightTokens.neutralBackground2.rest,
     fillOnCanvas: lightTokens.neutralStencil1.rest,
+    fillDisabled: 'rgba(0, 0, 0, 0.04)',
     text: lightTokens.neutralForeground1.rest,
     textSecondary: lightTokens.neutralForeground2.rest,
     textDisabled: lightTokens.neutralForeground3.rest,
@@ -46,10 +48,12 @@ export type Palette = typeof LIGHT_PALETTE;
 export const DARK_PALETTE: Palette = {
   neutrals: {
     canvas: '#0a0a0a',
+    sheetCanvas: '#141414',
     surface: darkTokens.neutralBackground2.rest,
     surfacePressed: darkTokens.neutralBackground3.rest,
     raisedSurface: darkTokens.neutralBackground4.rest,
     fillOnCanvas: darkTokens.neutralBackground3.rest,
+    fillDisabled: 'rgba(255, 255, 255, 0.06)',
     text: darkTokens.neutralForeground1.rest,
     textSecondary: darkTokens.neutralForeground3.rest,
     textDisabled: '#858585',

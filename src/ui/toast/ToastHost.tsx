@@ -14,6 +14,7 @@ function ToastCard({ tone, icon, title, message }: Toast): ReactElement {
   const { dismissToast } = useToaster();
   const translateY = useEasedValue(0, SPACING.xl);
   useAnnouncement(title);
+  useAnnouncement(message);
 
   return (
     <Animated.View role="status" style={[styles.toast, { transform: [{ translateY }] }]}>

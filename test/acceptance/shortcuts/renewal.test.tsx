@@ -69,6 +69,14 @@ describe('with a renewable role', () => {
     expect(app.device.promptReasons).toHaveLength(1);
   });
 
+  test('Active counts the role once while it renews', async () => {
+    app.cloud.addFault({ bodyIncludes: 'selfDeactivate', response: 'stall' });
+
+    await renewRole(ROLE_NAME);
+
+    expect(screen.getByRole('tab', { name: 'Active · 1' })).toBeVisible();
+  });
+
   test('a renewal restarts the countdown', async () => {
     await renewRole(ROLE_NAME);
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useServices } from '../../../session/serviceHooks';
 import {
   Chip,
@@ -39,13 +39,19 @@ export function DurationField(props: DurationFieldProps): ReactElement {
     onChange(minutes);
   }
 
+  function stepToDuration(minutes: number): void {
+    selectDuration(minutes);
+    // VoiceOver's focus stays on the button, so it would not read the new value.
+    AccessibilityInfo.announceForAccessibility(formatDuration(minutes));
+  }
+
   function renderStepButton(label: string, icon: IconName, step: number | undefined): ReactElement {
     return (
       <Touchable
         aria-label={label}
         disabled={step === undefined}
         style={styles.stepButton}
-        onPress={() => selectDuration(step ?? durationMinutes)}
+        onPress={() => stepToDuration(step ?? durationMinutes)}
       >
         <Icon name={icon} color={step === undefined ? colors.stroke : colors.text} />
       </Touchable>
@@ -103,5 +109,5 @@ const useStyles = createThemedStyles(({ tints }) => ({
   },
   value: { flex: 1 },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.s },
-  shortcut: { flexGrow: 1, minWidth: 52 },
+  shortcut: { flexGrow: 1, minWidth: 60, paddingHorizontal: 6 },
 }));

@@ -1,28 +1,34 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MAX_JUSTIFICATION_LENGTH } from '../../../roleRequests/writing/activationRules';
 import { useAccountServices } from '../../../session/serviceHooks';
-import { Chip, SPACING, TextField } from '../../../ui';
+import { Chip, SPACING, TextField, type TextFieldHandle } from '../../../ui';
 import { getActivationHistoryStore } from '../activationHistory';
 
 interface JustificationFieldProps {
   label?: string;
   value: string;
   error?: string;
+  ref: Ref<TextFieldHandle>;
   onChange: (justification: string) => void;
 }
+
+const MAX_CHIP_WIDTH = 260;
 
 export function JustificationField({
   label = 'Justification',
   value,
   error,
+  ref,
   onChange,
 }: JustificationFieldProps): ReactElement {
   const { justifications } = useStore(getActivationHistoryStore(useAccountServices()));
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.field}>
       <TextField
+        ref={ref}
         label={label}
         hint={`${value.trim().length} / ${MAX_JUSTIFICATION_LENGTH}`}
         placeholder="Why do you need this access?"
@@ -46,7 +52,7 @@ export function JustificationField({
               key={justification}
               label={justification}
               icon="history"
-              style={styles.chip}
+              style={{ maxWidth: MAX_CHIP_WIDTH * fontScale }}
               onPress={() => onChange(justification)}
             />
           ))}
@@ -60,5 +66,4 @@ const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
   shelf: { marginHorizontal: -SPACING.l },
   chips: { gap: SPACING.s, paddingHorizontal: SPACING.l, paddingVertical: SPACING.xs },
-  chip: { maxWidth: 260 },
 });

@@ -1,15 +1,15 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING, TextField, useIsLargeText, type TextFieldHandle } from '../../../ui';
+import { SPACING, TextField, useIsLargeText } from '../../../ui';
 import type { ActivationForm } from '../useActivationForm';
 
 export function TicketFields({ form }: { form: ActivationForm }): ReactElement {
-  const { plan, values, errors, updateValues } = form;
-  const systemFieldRef = useRef<TextFieldHandle>(null);
+  const { plan, values, errors, fieldFocus, updateValues } = form;
   const isLargeText = useIsLargeText();
   return (
     <View style={[styles.fields, !isLargeText && styles.row]}>
       <TextField
+        ref={fieldFocus.registerField('ticketNumber')}
         label={plan.limits.requiresTicket ? 'Ticket number (required)' : 'Ticket number'}
         placeholder={plan.limits.requiresTicket ? undefined : 'Optional'}
         autoCapitalize="characters"
@@ -20,10 +20,10 @@ export function TicketFields({ form }: { form: ActivationForm }): ReactElement {
         error={errors.ticketNumber}
         style={!isLargeText && styles.column}
         onChangeText={(ticketNumber) => updateValues({ ticketNumber })}
-        onSubmitEditing={() => systemFieldRef.current?.focus()}
+        onSubmitEditing={() => fieldFocus.focusField('ticketSystem')}
       />
       <TextField
-        ref={systemFieldRef}
+        ref={fieldFocus.registerField('ticketSystem')}
         label="Ticket system"
         placeholder="Optional"
         autoCorrect={false}

@@ -4,21 +4,13 @@ import { useStore } from 'zustand';
 import { buildRoleCard } from '../../../roleRequests/cards/deriveRoleCards';
 import type { ActivationResult } from '../../../roleRequests/writing/activationResults';
 import { useAccountServices, useRoleCards } from '../../../session/serviceHooks';
-import {
-  Button,
-  Card,
-  Icon,
-  IconButton,
-  SPACING,
-  Text,
-  useAnnouncement,
-  useTheme,
-} from '../../../ui';
+import { Button, Card, Icon, IconButton, SPACING, Text, useTheme } from '../../../ui';
 import { RoleStatusList } from '../../roleDisplay/RoleStatusList';
 import { useOpenActivation } from '../activationDraft';
 import { planActivation } from '../planActivation';
 import { describeActivationResult } from './describeActivationResults';
 import { buildRetryIntent } from './resultRules';
+import { useResultAnnouncement } from './useResultAnnouncement';
 
 interface FailurePanelProps {
   title: string;
@@ -36,7 +28,7 @@ export function FailurePanel(props: FailurePanelProps): ReactElement {
   const openActivation = useOpenActivation();
   const retryIntent = buildRetryIntent(results);
   const canRetry = planActivation(retryIntent, useRoleCards()).targets.length > 0;
-  useAnnouncement(title);
+  useResultAnnouncement(results, title);
 
   return (
     <Card>

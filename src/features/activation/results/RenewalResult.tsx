@@ -5,11 +5,24 @@ import { useAccountServices, useRoleCards } from '../../../session/serviceHooks'
 import { Notice, useToaster } from '../../../ui';
 import { buildSuccessToast } from './describeActivationResults';
 import { FailurePanel } from './FailurePanel';
+import { useResultAnnouncement } from './useResultAnnouncement';
 
 const PROGRESS_MESSAGES = {
   sending: 'Keep the app open and unlocked. This can take two minutes.',
   confirming: 'Microsoft has accepted the request. We’re checking that the role is active.',
 };
+
+function RenewalProgress({
+  result,
+  message,
+}: {
+  result: ActivationResult;
+  message: string;
+}): ReactElement {
+  const title = `Renewing ${result.role.displayName}`;
+  useResultAnnouncement([result], `${title}. ${message}`);
+  return <Notice tone="brand" icon="arrowClockwise" title={title} message={message} />;
+}
 
 /** Says what a renewal means for the user's access, from its start to its result. */
 export function RenewalResult({ result }: { result: ActivationResult }): ReactElement | null {
@@ -30,14 +43,7 @@ export function RenewalResult({ result }: { result: ActivationResult }): ReactEl
       return null;
     case 'sending':
     case 'confirming':
-      return (
-        <Notice
-          tone="brand"
-          icon="arrowClockwise"
-          title={`Renewing ${roleName}`}
-          message={PROGRESS_MESSAGES[renewalState]}
-        />
-      );
+      return <RenewalProgress result={result} message={PROGRESS_MESSAGES[renewalState]} />;
     case 'unchanged':
       return (
         <FailurePanel

@@ -13,13 +13,17 @@ export const AssignedRoleCard = memoByValue(function AssignedRoleCard({
   card: AssignedCard;
 }): ReactElement {
   const { role, endTimeMs, isInherited } = card;
-  const label = endTimeMs === undefined ? 'Permanent' : `Until ${formatDate(endTimeMs)}`;
+  const note = joinCaptions([
+    endTimeMs !== undefined && `Until ${formatDate(endTimeMs)}`,
+    isInherited && 'Via a group',
+  ]);
   return (
     <Card style={cardStyles.card}>
       <RoleHeading
         role={role}
-        caption={joinCaptions([describeScope(card), isInherited && 'via a group'])}
-        trailing={<Badge label={label} tone="neutral" />}
+        caption={describeScope(card)}
+        note={note === '' ? undefined : note}
+        trailing={endTimeMs === undefined && <Badge label="Permanent" tone="neutral" />}
       />
     </Card>
   );
