@@ -90,6 +90,13 @@ export function shortenId(id: string): string {
   return id.slice(0, SHORT_ID_LENGTH);
 }
 
+/** The displayName of a role that Graph returned without its name. */
+export function getFallbackName(target: RoleTarget): string {
+  return target.kind === 'group'
+    ? `Group ${shortenId(target.groupId)}`
+    : `Role ${shortenId(target.roleDefinitionId)}`;
+}
+
 export function getRoleKey(target: RoleTarget): string {
   if (target.kind === 'group') {
     return getPolicyKey(target);

@@ -68,6 +68,7 @@ describe('requests', () => {
     ['Provisioned', 'provisioned'],
     ['PendingApproval', 'pendingApproval'],
     ['PendingAdminDecision', 'pendingApproval'],
+    ['PendingApprovalProvisioning', 'pendingApproval'],
     ['Granted', 'granted'],
     ['ScheduleCreated', 'granted'],
     ['PendingProvisioning', 'provisioning'],

@@ -77,7 +77,8 @@ const STATUSES = new Map<string, ScheduleRequestStatus>([
   ['canceled', 'cancelled'],
   ['denied', 'denied'],
   ['failed', 'failed'],
-  // Graph does not document these three. PIM's Azure resource API, which shares its statuses, does.
+  // Graph does not document these four. PIM's Azure resource API, which shares its statuses, does.
+  ['pendingapprovalprovisioning', 'pendingApproval'],
   ['admindenied', 'denied'],
   ['timedout', 'failed'],
   ['invalid', 'failed'],

@@ -5,8 +5,8 @@ import type {
 } from '@microsoft/microsoft-graph-types';
 import Joi from 'joi';
 import {
+  getFallbackName,
   getRoleKey,
-  shortenId,
   type GroupTarget,
   type Role,
   type RoleKind,
@@ -57,19 +57,20 @@ const parseGroupRow = createParser(
   }),
 );
 
+function buildRole(target: RoleTarget, displayName = getFallbackName(target)): Role {
+  return { key: getRoleKey(target), target, displayName };
+}
+
 function parseDirectoryRole(row: unknown): Role {
   const { roleDefinitionId, directoryScopeId, appScopeId, roleDefinition } =
     parseDirectoryRoleRow(row);
   const target = { kind: 'directoryRole', roleDefinitionId, directoryScopeId, appScopeId } as const;
-  const displayName = roleDefinition?.displayName ?? `Role ${shortenId(roleDefinitionId)}`;
-  return { key: getRoleKey(target), target, displayName };
+  return buildRole(target, roleDefinition?.displayName);
 }
 
 function parseGroupRole(row: unknown): Role {
   const { groupId, accessId, group } = parseGroupRow(row);
-  const target = { kind: 'group', groupId, accessId } as const;
-  const displayName = group?.displayName ?? `Group ${shortenId(groupId)}`;
-  return { key: getRoleKey(target), target, displayName };
+  return buildRole({ kind: 'group', groupId, accessId }, group?.displayName);
 }
 
 export const PIM_RESOURCES: Readonly<Record<RoleKind, PimResource>> = {

@@ -14,7 +14,12 @@ import { createPersistedStore, type JsonStorage } from '../../storage/jsonStorag
 import { applyRead, type RoleRead } from '../tracking/applyRead';
 import type { RequestTracker } from '../tracking/requestTracker';
 import { isPending } from '../tracking/storedRequest';
-import { CACHE_KEY_PREFIX, normalizeRoleLists, type RoleListsByKind } from './roleLists';
+import {
+  CACHE_KEY_PREFIX,
+  fillMissingNames,
+  normalizeRoleLists,
+  type RoleListsByKind,
+} from './roleLists';
 
 export type ReadFailuresByKind = Partial<Record<RoleKind, DirectoryFailure>>;
 
@@ -72,7 +77,9 @@ export function createRoleCatalog(options: RoleCatalogOptions): RoleCatalog {
     // Calculated afterwards, because the responses may have corrected serverClock.
     const elapsedMs = Math.ceil(clock.getMonotonicTimeMs() - startMonotonicMs);
     const readStartTimeMs = serverClock.getTimeMs() - elapsedMs;
-    const lists = normalizeRoleLists({ eligibleRoles, activeRoles, readStartTimeMs });
+    const lists = normalizeRoleLists(
+      fillMissingNames({ eligibleRoles, activeRoles, readStartTimeMs }, listStore.getState()[kind]),
+    );
     return { kind, lists, openRequests, histories };
   }
 

@@ -1,7 +1,13 @@
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
-import type { ActiveRole, EligibleRole, Role, RoleKind } from '../../directory/roles';
+import {
+  getFallbackName,
+  type ActiveRole,
+  type EligibleRole,
+  type Role,
+  type RoleKind,
+} from '../../directory/roles';
 
 /** Keys with this prefix are deleted at sign-out. */
 export const CACHE_KEY_PREFIX = 'cache/';
@@ -46,6 +52,32 @@ export function normalizeRoleLists(lists: RoleLists): RoleLists {
       ...mergeRows(assigned, (row) => row.endTimeMs ?? Infinity),
     ]),
     readStartTimeMs: lists.readStartTimeMs,
+  };
+}
+
+export function listRoles(lists: RoleLists | undefined): Role[] {
+  const { eligibleRoles = [], activeRoles = [] } = lists ?? {};
+  return [...eligibleRoles, ...activeRoles].map(({ role }) => role);
+}
+
+/** Graph sometimes ignores `$expand=group`, so a row without a name takes it from another row. */
+export function fillMissingNames(lists: RoleLists, cachedLists: RoleLists | undefined): RoleLists {
+  const namesByRoleKey = new Map(
+    [...listRoles(cachedLists), ...listRoles(lists)]
+      .filter(({ displayName, target }) => displayName !== getFallbackName(target))
+      .map(({ key, displayName }) => [key, displayName]),
+  );
+
+  function fillName<Row extends { role: Role }>(row: Row): Row {
+    const { role } = row;
+    const displayName = namesByRoleKey.get(role.key) ?? role.displayName;
+    return displayName === role.displayName ? row : { ...row, role: { ...role, displayName } };
+  }
+
+  return {
+    ...lists,
+    eligibleRoles: lists.eligibleRoles.map(fillName),
+    activeRoles: lists.activeRoles.map(fillName),
   };
 }
 

@@ -8,6 +8,7 @@ import type { RequestTracker } from '../tracking/requestTracker';
 import { needsPolling } from './needsPolling';
 import { createPoller } from './poller';
 import type { RoleCatalog } from './roleCatalog';
+import { listRoles } from './roleLists';
 import type { RoleMetadataCache } from './roleMetadata';
 
 /**
@@ -46,11 +47,6 @@ export function createRoleRefresher(options: RoleRefresherOptions): RoleRefreshe
   const { clock, lifecycle, networkMonitor } = options.platform;
   let mode: RefreshMode = 'paused';
 
-  function listTargets(kind: RoleKind): RoleTarget[] {
-    const { eligibleRoles = [], activeRoles = [] } = catalog.listStore.getState()[kind] ?? {};
-    return [...eligibleRoles, ...activeRoles].map(({ role }) => role.target);
-  }
-
   async function refreshWithMetadata(kind: RoleKind, maxPolicyAgeMs: number): Promise<void> {
     const listRead = catalog.refreshLists(kind);
     if (kind === 'directoryRole') {
@@ -58,8 +54,9 @@ export function createRoleRefresher(options: RoleRefresherOptions): RoleRefreshe
     }
     await listRead;
     if (!catalog.failureStore.getState()[kind]) {
-      void metadataCache.refreshScopeNames(listTargets(kind));
-      void metadataCache.refreshGroupPolicies(listTargets(kind), maxPolicyAgeMs);
+      const targets = listRoles(catalog.listStore.getState()[kind]).map(({ target }) => target);
+      void metadataCache.refreshScopeNames(targets);
+      void metadataCache.refreshGroupPolicies(targets, maxPolicyAgeMs);
     }
   }
 

@@ -1,6 +1,6 @@
 import { getCurrentAccount, submitActivation } from '../../../dev/prepareInstallation';
 import { createTestEnvironment } from '../../testEnvironment';
-import { CONCLUSION_DELAY_MS, listAuditResults, ROLE_NAME } from './requestHelpers';
+import { CONCLUSION_DELAY_MS, failNextWrite, listAuditResults, ROLE_NAME } from './requestHelpers';
 
 const LATENCY_MS = 5000;
 
@@ -109,4 +109,18 @@ describe('responses that arrive after sign-out', () => {
 
     expect(listAuditResults(environment, 'activate')).toEqual(['success']);
   });
+});
+
+test('a throttled write is not repeated with the tokens of the next sign-in', async () => {
+  const { store, signIn, signOut } = environment.services.sessionManager;
+  const organisationId = store.getState().currentSession.organisation.id;
+  failNextWrite(environment, { response: { status: 429, headers: { 'Retry-After': '5' } } });
+  void submitActivation(account, ROLE_NAME);
+  await jest.advanceTimersByTimeAsync(0);
+
+  signOut(organisationId);
+  signIn(organisationId);
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(environment.listWrites()).toHaveLength(1);
 });
