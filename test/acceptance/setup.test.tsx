@@ -141,7 +141,10 @@ test('VoiceOver announces a cancelled sign-in', async () => {
 
   await pressButton('Sign in');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Sign-in cancelled');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    'Sign-in cancelled',
+    { queue: true },
+  );
 });
 
 test('the registration help shows the redirect URI', async () => {

@@ -42,7 +42,7 @@ export function LockSetupScreen(): ReactElement {
           <Text role="heading" variant="title1" isCentered>
             Lock with {phrase}
           </Text>
-          <Text variant="body2" color="textSecondary" isCentered>
+          <Text variant="body2" color="textSecondary" isCentered style={styles.message}>
             Keep your roles private when you put your phone down. Activating or deactivating always
             asks for {phrase}.
           </Text>
@@ -57,13 +57,8 @@ export function LockSetupScreen(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ tints }) => ({
-  heading: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.s,
-    paddingHorizontal: SPACING.xl,
-  },
+  heading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.s },
+  message: { paddingHorizontal: SPACING.xl },
   tile: {
     marginBottom: SPACING.s,
     padding: SPACING.l,

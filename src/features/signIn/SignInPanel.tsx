@@ -82,7 +82,7 @@ export function SignInPanel(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
-    maxHeight: '75%',
+    maxHeight: '72%',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     paddingTop: SPACING.xs,

@@ -54,8 +54,9 @@ describe('a cold start', () => {
 test('VoiceOver announces a failed unlock', async () => {
   await launchSignedInApp({ promptResult: 'fail' });
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
     'Face ID check failed. Try again.',
+    { queue: true },
   );
 });
 

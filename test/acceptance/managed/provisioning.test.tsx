@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   NARROW_ROLE_PERMISSIONS,
   SAMPLE_CLIENT_ID,
@@ -67,6 +67,14 @@ describe('a configuration with only TenantId', () => {
     await enterText('Tenant ID or domain', 'fabrikam.example');
 
     expect(screen.getByLabelText('Tenant ID or domain')).toHaveDisplayValue(SAMPLE_DOMAIN);
+  });
+
+  test('saves with the return key of the client ID', async () => {
+    await enterText('Client ID', SAMPLE_CLIENT_ID);
+
+    await fireEvent(screen.getByLabelText('Client ID'), 'submitEditing');
+
+    expect(getButton('Sign in')).toBeVisible();
   });
 
   test('signs in once the user supplies the client ID', async () => {
