@@ -1,4 +1,3 @@
-import type { AuditWriter } from '../audit/auditWriter';
 import type { DirectoryApi } from '../directory/directoryApi';
 import type { RoleKind } from '../directory/roles';
 import type { ServerClock } from '../directory/serverClock';
@@ -10,6 +9,7 @@ import { createRoleCardStore } from './cards/roleCardStore';
 import { createRoleCatalog, type RoleCatalog } from './catalog/roleCatalog';
 import { createRoleMetadataCache, type RoleMetadata } from './catalog/roleMetadata';
 import { createRoleRefresher, type RoleRefresher } from './catalog/roleRefresher';
+import type { RequestAuditLog } from './tracking/readLateResponse';
 import { createRequestTracker, type RequestTracker } from './tracking/requestTracker';
 import { createActivationResults, type ActivationResults } from './writing/activationResults';
 import { createRoleWriter, type RoleWriter } from './writing/roleWriter';
@@ -29,7 +29,7 @@ export interface RoleServices {
 
 export interface RoleServicesOptions {
   platform: Pick<Platform, 'clock' | 'cryptoProvider' | 'lifecycle' | 'networkMonitor'>;
-  auditWriter: AuditWriter;
+  auditWriter: RequestAuditLog;
   directoryApi: DirectoryApi;
   serverClock: ServerClock;
   storage: JsonStorage;

@@ -1,5 +1,4 @@
 import { toAuditActor } from '../audit/auditEntry';
-import type { AuditWriter } from '../audit/auditWriter';
 import type { Account, AuthClient } from '../auth/authClient';
 import { toAuthFailure, type AuthFailure } from '../auth/authError';
 import { CLOUDS, type CloudId } from '../config/clouds';
@@ -9,13 +8,14 @@ import { createGraphDirectoryApi } from '../directory/graph/graphDirectoryApi';
 import type { ServerClock } from '../directory/serverClock';
 import type { Platform } from '../platform/platform';
 import { MIN_ACTIVE_DURATION_MS } from '../roleRequests/cards/roleCards';
+import type { RequestAuditLog } from '../roleRequests/tracking/readLateResponse';
 import type { WritePath } from '../roleRequests/writing/writePath';
 import { createScopedStorage, type JsonStorage } from '../storage/jsonStorage';
 import { createAccountServices, type AccountServices } from './accountServices';
 
 export interface TenantAccountOptions {
   platform: Platform;
-  auditWriter: AuditWriter;
+  auditWriter: RequestAuditLog;
   serverClock: ServerClock;
   storage: JsonStorage;
   writePath: WritePath;
@@ -30,10 +30,11 @@ export function getAccountKeyPrefix(accountKey: string): string {
   return `accounts/${accountKey}/`;
 }
 
-function createAccountAuditWriter(auditWriter: AuditWriter, account: Account): AuditWriter {
+function createAccountAuditWriter(auditWriter: RequestAuditLog, account: Account): RequestAuditLog {
   const actor = toAuditActor(account);
   return {
     getLastSeq: auditWriter.getLastSeq,
+    readEntry: auditWriter.readEntry,
     appendEvent: (event) => auditWriter.appendEvent({ ...event, ...actor }),
     appendRequestEvent: (event, afterSeq) =>
       auditWriter.appendRequestEvent({ ...event, ...actor }, afterSeq),

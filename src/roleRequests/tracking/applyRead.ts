@@ -102,6 +102,7 @@ function releaseReplicatedRequests(tracker: RequestTracker, { kind, lists }: Rol
 }
 
 export function applyRead(tracker: RequestTracker, read: RoleRead): void {
+  tracker.applyLateResponses();
   reconcilePendingRequests(tracker, read);
   trackExternalRequests(tracker, read);
   releaseReplicatedRequests(tracker, read);

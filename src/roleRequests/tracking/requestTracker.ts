@@ -1,9 +1,9 @@
 import isEqual from 'lodash/isEqual';
 import { createActor } from 'xstate';
 import { createStore } from 'zustand/vanilla';
-import type { AuditWriter } from '../../audit/auditWriter';
 import type { ReadonlyStore } from '../../lib/store';
 import type { JsonStorage } from '../../storage/jsonStorage';
+import { readLateResponse, type RequestAuditLog } from './readLateResponse';
 import { buildRequestAuditEvent } from './requestAuditEvent';
 import { roleMachine, type RoleActor } from './roleMachine';
 import type { RequestUpdate, StoredRequest } from './storedRequest';
@@ -18,6 +18,8 @@ export interface RequestTracker {
   trackRequest(request: StoredRequest): void;
   /** Has no effect on a request that is already final. */
   updateRequest(localId: string, update: RequestUpdate): void;
+  /** Applies the responses that arrived after a sign-out. */
+  applyLateResponses(): void;
   /** Deletes the request. Has no effect until its final result is in the audit log. */
   releaseRequest(localId: string): void;
 }
@@ -38,7 +40,7 @@ function changesRequest({ progress, requestId }: RequestUpdate, request: StoredR
 
 export function createRequestTracker(
   storage: JsonStorage,
-  auditWriter: AuditWriter,
+  auditLog: RequestAuditLog,
 ): RequestTracker {
   const actorsByLocalId = new Map<string, RoleActor>();
   const store = createStore<{ requests: readonly StoredRequest[] }>(() => ({ requests: [] }));
@@ -46,7 +48,7 @@ export function createRequestTracker(
   async function auditRequest(request: StoredRequest): Promise<boolean> {
     return (
       request.origin === 'external' ||
-      auditWriter.appendRequestEvent(buildRequestAuditEvent(request), request.auditSeq)
+      auditLog.appendRequestEvent(buildRequestAuditEvent(request), request.auditSeq)
     );
   }
 
@@ -66,6 +68,15 @@ export function createRequestTracker(
       },
     });
     actorsByLocalId.set(request.localId, actor.start());
+  }
+
+  function updateRequest(localId: string, update: RequestUpdate): void {
+    const actor = actorsByLocalId.get(localId);
+    // Most polls of an open request report what is already known.
+    if (actor && changesRequest(update, actor.getSnapshot().context.request)) {
+      actor.send({ type: 'UPDATE', update });
+      publishRequests();
+    }
   }
 
   const storedRequests = (storage.readValue(REQUESTS_KEY) ?? []) as StoredRequest[];
@@ -90,12 +101,14 @@ export function createRequestTracker(
       publishRequests();
     },
 
-    updateRequest(localId, update) {
-      const actor = actorsByLocalId.get(localId);
-      // Most polls of an open request report what is already known.
-      if (actor && changesRequest(update, actor.getSnapshot().context.request)) {
-        actor.send({ type: 'UPDATE', update });
-        publishRequests();
+    updateRequest,
+
+    applyLateResponses() {
+      for (const request of store.getState().requests) {
+        const update = readLateResponse(request, auditLog);
+        if (update) {
+          updateRequest(request.localId, update);
+        }
       }
     },
 

@@ -124,3 +124,19 @@ test('a throttled write is not repeated with the tokens of the next sign-in', as
 
   expect(environment.listWrites()).toHaveLength(1);
 });
+
+test('a retry that is refused after sign-out does not take the success of the first attempt', async () => {
+  const { store, signIn, signOut } = environment.services.sessionManager;
+  const organisationId = store.getState().currentSession.organisation.id;
+  failNextWrite(environment, { response: 'disconnect', isProcessed: true });
+  await submitActivation(account, ROLE_NAME);
+  environment.cloud.setLatency(LATENCY_MS);
+  void submitActivation(account, ROLE_NAME);
+  await jest.advanceTimersByTimeAsync(0);
+
+  signOut(organisationId);
+  signIn(organisationId);
+  await jest.advanceTimersByTimeAsync(CONCLUSION_DELAY_MS);
+
+  expect(listAuditResults(environment, 'activate')).toEqual(['pending', 'failure', 'success']);
+});
