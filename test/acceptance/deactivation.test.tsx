@@ -53,6 +53,17 @@ test('a refused deactivation leaves its card counting down', async () => {
   expect(screen.getAllByRole('timer')).toHaveLength(1);
 });
 
+test('a cancelled request is not counted as a deactivated role', async () => {
+  await screen.unmount();
+  await renderApp({
+    roles: [...roles, { name: 'Global Administrator', requiresApproval: true, openRequest: {} }],
+  });
+
+  await deactivateAll();
+
+  expect(screen.getByLabelText('3 roles deactivated')).toHaveTextContent(/1 request cancelled/);
+});
+
 test('a failed biometric check deactivates nothing', async () => {
   await setDeviceState(app.device, { promptResult: 'fail' });
 

@@ -80,15 +80,24 @@ export function describeSentItem(item: DeactivationItem): RoleStatus {
       };
 }
 
+function summarizeSuccess(items: readonly DeactivationItem[]): StatusMessageProps {
+  const requestCount = items.filter(isCancellation).length;
+  const roleCount = items.length - requestCount;
+  const requestText = `${formatCount(requestCount, 'request')} cancelled`;
+  return {
+    icon: 'shieldCheckmarkFilled',
+    tint: 'success',
+    title: roleCount === 0 ? requestText : `${formatCount(roleCount, 'role')} deactivated`,
+    message: roleCount > 0 && requestCount > 0 ? `${requestText}.` : undefined,
+  };
+}
+
 export function summarizeDeactivation(items: readonly DeactivationItem[]): StatusMessageProps {
   const droppedCount = items.filter(isDropped).length;
   const remainingCount = items.length - droppedCount;
   const totalText = formatCount(items.length, 'role');
   if (remainingCount === 0) {
-    const title = items.every(isCancellation)
-      ? `${formatCount(items.length, 'request')} cancelled`
-      : `${totalText} deactivated`;
-    return { icon: 'shieldCheckmarkFilled', tint: 'success', title };
+    return summarizeSuccess(items);
   }
   const sentences = [
     `You may still hold ${remainingCount === 1 ? 'one role' : `${remainingCount} roles`}.`,

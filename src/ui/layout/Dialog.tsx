@@ -69,5 +69,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  content: { paddingVertical: SPACING.s },
+  content: { paddingTop: SPACING.s, paddingBottom: SPACING.m },
 }));

@@ -26,9 +26,9 @@ export const LIGHT_PALETTE = {
   },
   statuses: {
     neutral: { foreground: '#616161', background: lightTokens.neutralBackground5.rest },
-    success: { foreground: '#107c10', background: '#e9f6e9' },
-    warning: { foreground: '#b44708', background: '#fff4ec' },
-    danger: { foreground: '#c50f1f', background: '#fdf0f1' },
+    success: { foreground: '#107c10', background: '#e2f3e2' },
+    warning: { foreground: '#b44708', background: '#ffede0' },
+    danger: { foreground: '#c50f1f', background: '#fde7e9' },
   },
   tints: {
     blue: { foreground: '#004377', background: '#d0e7f8' },

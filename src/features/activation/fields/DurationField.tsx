@@ -109,5 +109,5 @@ const useStyles = createThemedStyles(({ tints }) => ({
   },
   value: { flex: 1 },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.s },
-  shortcut: { flexGrow: 1, minWidth: 60, paddingHorizontal: 6 },
+  shortcut: { flexGrow: 1, minWidth: 56, paddingHorizontal: 6 },
 }));
