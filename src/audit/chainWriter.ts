@@ -6,8 +6,6 @@ import type { CheckpointKeychain } from './checkpointKeychain';
 import { MAX_ENTRY_COUNT, selectFirstBreak, type ChainBreak } from './hashChain';
 import { checkStoredEntry, type StoredChain } from './storedChain';
 
-export { MAX_ENTRY_COUNT };
-
 /** Calls to writeEvent, writeChainReset and recordBreak must not overlap. They reject on failure. */
 export interface ChainWriter {
   checkpointStore: ReadonlyStore<Checkpoint>;

@@ -6,6 +6,7 @@ export * from './content/ErrorDetails';
 export * from './content/Notice';
 export * from './content/StatusMessage';
 export * from './content/Text';
+export * from './content/UnsavedChangesNotice';
 export * from './controls/Button';
 export * from './controls/Chip';
 export * from './controls/FieldError';

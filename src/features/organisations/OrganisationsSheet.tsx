@@ -8,7 +8,7 @@ import {
 } from '../../session/serviceHooks';
 import { listTenantAccounts, selectCurrentAccount } from '../../session/sessionState';
 import { Button, ListSection, Sheet, StatusMessage } from '../../ui';
-import { resetSetupDraft } from '../setup/setupDraft';
+import { openSetupDraft } from '../setup/setupDraft';
 import { OrganisationRow } from './OrganisationRow';
 import { useOrganisationSummaries } from './useOrganisationSummaries';
 
@@ -32,7 +32,7 @@ export function OrganisationsSheet({ navigation }: ScreenProps<'Organisations'>)
   }, [sessionManager]);
 
   function openAddOrganisation(): void {
-    resetSetupDraft(services);
+    openSetupDraft(services);
     navigation.navigate('AddOrganisation');
   }
 

@@ -12,10 +12,9 @@ import {
   Button,
   FieldError,
   IconButton,
-  Notice,
   Sheet,
   TextField,
-  TextLink,
+  UnsavedChangesNotice,
   useFieldFocus,
   useToaster,
 } from '../../ui';
@@ -104,11 +103,7 @@ export function EditPresetSheet({ navigation }: ScreenProps<'EditPreset'>): Reac
       }
       onClose={navigation.goBack}
     >
-      {isRestored && (
-        <Notice tone="brand" icon="history" message="These changes haven’t been saved yet.">
-          <TextLink label="Discard changes" onPress={discardEdits} />
-        </Notice>
-      )}
+      {isRestored && <UnsavedChangesNotice onDiscard={discardEdits} />}
       <TextField
         ref={fieldFocus.registerField('name')}
         label="Name"

@@ -1,7 +1,7 @@
-import { useRef, type ComponentProps, type ReactElement } from 'react';
+import { type ComponentProps, type ReactElement } from 'react';
 import { CLOUDS } from '../../config/clouds';
 import { useAppNavigation } from '../../navigation/stack';
-import { ListRow, ListSection, Notice, TextField, TextLink, type TextFieldHandle } from '../../ui';
+import { ListRow, ListSection, TextField, UnsavedChangesNotice } from '../../ui';
 import { MANAGED_LABEL, MANAGED_ROW_PROPS } from '../branding/managedLabel';
 import { getPermissionSetName } from './PermissionChoiceSheet';
 import type { IdField, SetupForm } from './setupDraft';
@@ -13,13 +13,13 @@ interface SetupFieldsProps {
 
 export function SetupFields({ form, onSubmit }: SetupFieldsProps): ReactElement {
   const navigation = useAppNavigation();
-  const tenantFieldRef = useRef<TextFieldHandle>(null);
-  const { organisationId, values, managedConfig } = form;
+  const { organisationId, values, managedConfig, fieldFocus } = form;
   const { usesRegisteredPermissions } = values;
   const isTenantManaged = 'tenantId' in managedConfig;
 
   function getFieldProps(field: IdField): Omit<ComponentProps<typeof TextField>, 'label'> {
     return {
+      ref: fieldFocus.registerField(field),
       value: values[field],
       error: form.errors[field],
       readOnly: field in managedConfig,
@@ -40,11 +40,7 @@ export function SetupFields({ form, onSubmit }: SetupFieldsProps): ReactElement 
 
   return (
     <>
-      {form.isRestored && (
-        <Notice tone="brand" icon="history" message="These changes haven’t been saved yet.">
-          <TextLink label="Discard changes" onPress={form.discardEdits} />
-        </Notice>
-      )}
+      {form.isRestored && <UnsavedChangesNotice onDiscard={form.discardEdits} />}
       <TextField
         {...getFieldProps('clientId')}
         label="Client ID"
@@ -52,11 +48,10 @@ export function SetupFields({ form, onSubmit }: SetupFieldsProps): ReactElement 
         keyboardType="ascii-capable"
         returnKeyType={isTenantManaged ? 'done' : 'next'}
         submitBehavior="submit"
-        onSubmitEditing={isTenantManaged ? onSubmit : () => tenantFieldRef.current?.focus()}
+        onSubmitEditing={isTenantManaged ? onSubmit : () => fieldFocus.focusField('tenantId')}
       />
       <TextField
         {...getFieldProps('tenantId')}
-        ref={tenantFieldRef}
         label="Tenant ID or domain"
         placeholder="contoso.onmicrosoft.com"
         keyboardType="url"

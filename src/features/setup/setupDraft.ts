@@ -5,6 +5,7 @@ import { parseClientId, parseTenantId, type TenantConfig } from '../../config/te
 import { memoizeByOwner } from '../../lib/memoizeByOwner';
 import type { CoreServices } from '../../session/coreServices';
 import { useServices, useSessionState } from '../../session/serviceHooks';
+import { useFieldFocus, type FieldFocus } from '../../ui';
 
 export type IdField = 'clientId' | 'tenantId';
 
@@ -24,6 +25,7 @@ export interface SetupForm extends Pick<SetupDraft, 'isRestored'> {
   managedConfig: Partial<TenantConfig>;
   errors: Partial<Record<IdField, string>>;
   hasErrors: boolean;
+  fieldFocus: FieldFocus<IdField>;
   updateValues(changes: Partial<TenantConfig>): void;
   discardEdits(): void;
   checkField(field: IdField): void;
@@ -50,7 +52,7 @@ function getDraftStore(services: CoreServices, organisationId?: string): StoreAp
 }
 
 /** Call before opening the form. It clears the draft's errors, and keeps its edits. */
-export function resetSetupDraft(services: CoreServices, organisationId?: string): void {
+export function openSetupDraft(services: CoreServices, organisationId?: string): void {
   getDraftStore(services, organisationId).setState(({ edits }) => ({
     checkedFields: [],
     isRestored: Object.keys(edits).length > 0,
@@ -63,6 +65,7 @@ export function useSetupForm(
 ): SetupForm {
   const services = useServices();
   const { sessions } = useSessionState();
+  const fieldFocus = useFieldFocus<IdField>();
   const draftStore = getDraftStore(services, organisationId);
   const { edits, checkedFields, isRestored } = useStore(draftStore);
   const session = sessions.find(({ organisation }) => organisation.id === organisationId);
@@ -80,6 +83,7 @@ export function useSetupForm(
     managedConfig,
     errors,
     hasErrors: Object.values(errors).some(Boolean),
+    fieldFocus,
     isRestored,
     discardEdits,
     updateValues: (changes) => draftStore.setState({ edits: { ...edits, ...changes } }),
@@ -91,6 +95,7 @@ export function useSetupForm(
       if (clientId.error !== undefined || tenantId.error !== undefined) {
         draftStore.setState({ checkedFields: ['clientId', 'tenantId'] });
         services.platform.haptics.playFeedback('error');
+        fieldFocus.focusFirstInvalidField({ clientId: clientId.error, tenantId: tenantId.error });
         return undefined;
       }
       discardEdits();

@@ -5,7 +5,7 @@ import { canEditOrganisation } from '../../session/managedRules';
 import { getOrganisationName, type Organisation } from '../../session/organisation';
 import { useManagedPolicy, useServices, useSessionState } from '../../session/serviceHooks';
 import { Icon, SPACING, Text, TextLink, useTheme } from '../../ui';
-import { resetSetupDraft } from '../setup/setupDraft';
+import { openSetupDraft } from '../setup/setupDraft';
 
 interface CurrentOrganisationRowProps {
   organisation: Organisation;
@@ -21,7 +21,7 @@ export function CurrentOrganisationRow({
   const canSwitch = useSessionState().sessions.length > 1;
 
   function openSetup(): void {
-    resetSetupDraft(services, organisation.id);
+    openSetupDraft(services, organisation.id);
     navigation.navigate('EditSetup');
   }
 

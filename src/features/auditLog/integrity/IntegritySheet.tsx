@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { MAX_ENTRY_COUNT } from '../../../audit/chainWriter';
+import { MAX_ENTRY_COUNT } from '../../../audit/hashChain';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Notice, Sheet, StatusMessage } from '../../../ui';
 import { formatEntryCount } from '../entries/describeEntry';
