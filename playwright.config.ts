@@ -15,5 +15,6 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     launchOptions: getChromiumLaunchOptions(),
   },
-  webServer: { command: `npm run dev -- --port ${port} --strictPort`, port },
+  // --bypass-lock lets the tests run while the developer's own preview is open.
+  webServer: { command: `npm run dev -- --port ${port} --strictPort --bypass-lock`, port },
 });

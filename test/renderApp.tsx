@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createFakePlatform } from '../dev/platform/createFakePlatform';
 import { AppLauncher } from '../src/app/AppLauncher';
@@ -6,6 +7,9 @@ import { createTestEnvironment, type EnvironmentOptions } from './testEnvironmen
 import { advanceTime } from './userActions';
 
 const INSETS = { top: 54, right: 0, bottom: 34, left: 0 };
+
+// React Native's Jest preset reports a font scale of 2, which selects the stacked layouts.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 /** Cold-starts the whole app on device. A signed-in app prompts once to unlock. */
 export async function launchApp(device) {
