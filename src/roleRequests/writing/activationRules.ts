@@ -7,7 +7,7 @@ export const DEFAULT_DURATION_MINUTES = 60;
 /** Applies when the policy is unreadable. It is a guess, and is never shown as the role's limit. */
 export const FALLBACK_MAX_DURATION_MINUTES = 480;
 export const MAX_JUSTIFICATION_LENGTH = 500;
-export const MAX_TICKET_FIELD_LENGTH = 100;
+const MAX_TICKET_FIELD_LENGTH = 100;
 
 export interface ActivationLimits {
   maxDurationMinutes: number;
