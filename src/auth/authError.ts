@@ -18,6 +18,7 @@ export type AuthFailureCode =
   | 'duplicateAccount'
   | 'passcodeRequired'
   | 'credentialsRemoved'
+  | 'configurationChanged'
   | 'deviceError';
 
 export interface AuthFailure {

@@ -145,8 +145,8 @@ export function createSessionController(
     signIn: () => actor.send({ type: 'SIGN_IN' }),
 
     signOut(reason) {
+      const failure = accountServices && reason !== 'user' ? { code: reason } : undefined;
       closeAccount(reason);
-      const failure = reason === 'credentialsRemoved' ? { code: reason } : undefined;
       actor.send({ type: 'SIGN_OUT', failure });
     },
   };

@@ -63,7 +63,7 @@ export function useOpenActivation(): (intent: ActivationIntent) => void {
   return (intent) => {
     if (intent.isRenewal) {
       // A policy that has become stricter then shows in the form, instead of refusing it.
-      void account.refresher.refreshAll();
+      intent.roles.forEach(({ target }) => void account.refresher.refreshRole(target));
     }
     getActivationDraftStore(account).setState({ intent });
     navigation.navigate('Activate');

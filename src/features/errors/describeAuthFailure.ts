@@ -38,6 +38,10 @@ const TEXTS_BY_CODE: Record<Exclude<AuthFailureCode, 'wrongAccount'>, ErrorText>
     message:
       'Your iPhone’s passcode protects your sign-in. Turn it on in Settings, then come back.',
   },
+  configurationChanged: {
+    title: 'New settings signed you out',
+    message: 'Any role that you activated stays active until it ends.',
+  },
   credentialsRemoved: {
     title: 'Sign in again',
     message: 'Your saved sign-in is no longer on this iPhone. Turning the passcode off removes it.',

@@ -1,5 +1,5 @@
-import { useStore } from 'zustand';
 import type { DirectoryFailure } from '../../directory/directoryError';
+import { useBatchedStore } from '../../lib/useBatchedStore';
 import { useAccountServices, useIsOnline } from '../../session/serviceHooks';
 
 export interface ListStatus {
@@ -12,11 +12,8 @@ export interface ListStatus {
 
 export function useListStatus(): ListStatus {
   const { catalog, networkMonitor } = useAccountServices();
-  const refreshTimeMs = useStore(
-    catalog.listStore,
-    (lists) => lists.directoryRole?.readStartTimeMs,
-  );
-  const readFailure = useStore(catalog.failureStore, (failures) => failures.directoryRole);
+  const refreshTimeMs = useBatchedStore(catalog.listStore).directoryRole?.readStartTimeMs;
+  const readFailure = useBatchedStore(catalog.failureStore).directoryRole;
   const failure = useIsOnline(networkMonitor) ? readFailure : ({ code: 'offline' } as const);
   return { refreshTimeMs, failure, isOffline: failure?.code === 'offline' };
 }

@@ -13,6 +13,7 @@ interface SignInNoticeProps {
 const APPEARANCES: Partial<Record<AuthFailureCode, Pick<NoticeProps, 'tone' | 'icon'>>> = {
   cancelled: { tone: 'brand' },
   sessionExpired: { tone: 'brand' },
+  configurationChanged: { tone: 'brand' },
   credentialsRemoved: { tone: 'brand' },
   offline: { tone: 'warning', icon: 'cloudOff' },
   passcodeRequired: { tone: 'warning', icon: 'dialpad' },

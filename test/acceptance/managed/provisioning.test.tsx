@@ -208,3 +208,11 @@ describe('LockLogin', () => {
     expect(screen.queryByText('Add organisation')).toBeNull();
   });
 });
+
+test('Sign-in says why a changed tenant signed the user out', async () => {
+  const { device } = await renderApp({ deviceState: { managedConfig: MANAGED_IDS } });
+
+  await pushManagedConfig(device, { ...MANAGED_IDS, TenantId: 'fabrikam.example' });
+
+  expect(screen.getByText('New settings signed you out')).toBeVisible();
+});
