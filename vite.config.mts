@@ -1,16 +1,19 @@
+import { require as requireTypeScript } from 'tsx/cjs/api';
 import { defineConfig, type Connect, type Plugin } from 'vite';
-import { LOOPBACK_PREFIX } from './dev/fakeTenant/loopbackProtocol.ts';
-import { createLoopbackListener } from './dev/fakeTenant/loopbackServer.ts';
+import type * as LoopbackServer from './dev/fakeTenant/loopbackServer.ts';
 
 /** Dependencies such as react-native-svg ship their own `.web` files. The app has none. */
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
 function createFakeTenantPlugin(): Plugin {
-  const handleRequest = createLoopbackListener();
+  // Vite expects its config's imports to be native ES modules, and this project's are not.
+  const { createLoopbackMiddleware } = requireTypeScript(
+    './dev/fakeTenant/loopbackServer.ts',
+    import.meta.url,
+  ) as typeof LoopbackServer;
+
   function addMiddleware({ middlewares }: { middlewares: Connect.Server }): void {
-    middlewares.use((request, response, next) =>
-      request.url?.startsWith(LOOPBACK_PREFIX) ? handleRequest(request, response) : next(),
-    );
+    middlewares.use(createLoopbackMiddleware());
   }
   return {
     name: 'fake-tenant',

@@ -1,6 +1,6 @@
-import type { RequestListener } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
 import memoize from 'lodash/memoize';
+import type { Connect } from 'vite';
 import { createFakeCloud, type FakeCloud, type FakeCloudControls } from './fakeCloud';
 import { CLOUD_ID_HEADER, CONTROL_PATH, LOOPBACK_PREFIX } from './loopbackProtocol';
 
@@ -10,7 +10,7 @@ interface ControlCall {
 }
 
 /** Serves `https://HOST/PATH` at `/fake-tenant/HOST/PATH`, and the controls at CONTROL_PATH. */
-export function createLoopbackListener(): RequestListener {
+export function createLoopbackMiddleware(): Connect.NextHandleFunction {
   const getCloud = memoize<(cloudId: string | null) => FakeCloud>(() =>
     createFakeCloud({ acceptsAnyRegistration: true }),
   );
@@ -30,5 +30,6 @@ export function createLoopbackListener(): RequestListener {
   }
 
   const listener = getRequestListener(handleRequest, { overrideGlobalObjects: false });
-  return (request, response) => void listener(request, response);
+  return (request, response, next) =>
+    request.url?.startsWith(LOOPBACK_PREFIX) ? void listener(request, response) : next();
 }
