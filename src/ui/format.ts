@@ -5,9 +5,7 @@ const LOCALE = 'en-GB';
 const NUMBER_FORMAT = new Intl.NumberFormat(LOCALE);
 
 /** A DateTimeFormat is slow to create and keeps its time zone, so one is kept for each offset. */
-export function createDateFormatter(
-  options: Intl.DateTimeFormatOptions,
-): (timeMs: number) => string {
+function createDateFormatter(options: Intl.DateTimeFormatOptions): (timeMs: number) => string {
   const getFormat = memoize<(offsetMinutes: number) => Intl.DateTimeFormat>(
     () => new Intl.DateTimeFormat(LOCALE, options),
   );

@@ -47,12 +47,13 @@ export function createGraphDirectoryApi(
   serverClock: ServerClock,
   principalId: string,
 ): DirectoryApi {
-  /** Tenants differ in the query options they accept, so a refused query is repeated without. */
+  /** Tenants differ in the query options they accept, so a failed query is repeated without. */
   async function listOwnRows(collectionPath: string, query: ODataQuery): Promise<unknown[]> {
     try {
       return await graphClient.listRows(buildCurrentUserPath(collectionPath, query));
     } catch (error) {
-      if (requireDirectoryError(error).failure.code !== 'rejected') {
+      const { code, httpStatus } = requireDirectoryError(error).failure;
+      if (code !== 'rejected' && httpStatus !== 500) {
         throw error;
       }
       return graphClient.listRows(buildCurrentUserPath(collectionPath, {}));

@@ -62,7 +62,10 @@ export function useSubmitActivation(form: ActivationForm): {
     recordActivation(account, roles, details);
     discardDrafts(account, roles);
     showActiveSegment(account);
-    navigation.popTo('Roles');
+    // The route is gone if the session has already ended.
+    if (navigation.getState().routeNames.includes('Roles')) {
+      navigation.popTo('Roles');
+    }
   }
 
   function handleOutcomes(outcomes: readonly CommandOutcome[], details: ActivationDetails): void {

@@ -106,3 +106,16 @@ describe('without a cache', () => {
     ).toBeVisible();
   });
 });
+
+test.each([400, 500])('open requests are read when their filter gets a %d', async (status) => {
+  const { cloud } = await renderApp({
+    installation: 'configured',
+    roles: [{ name: 'Global Administrator', openRequest: {} }],
+  });
+  cloud.addFault({ urlIncludes: 'status ne', response: { status } });
+
+  await pressButton('Sign in');
+  await pressButton('Continue');
+
+  expect(screen.getByText('Awaiting approval')).toBeVisible();
+});
