@@ -73,3 +73,21 @@ const TRANSIENT_CODES: readonly DirectoryFailure['code'][] = [
 export function isTransientFailure(failure: DirectoryFailure): boolean {
   return TRANSIENT_CODES.includes(failure.code);
 }
+
+const QUERY_REFUSAL_CODES: readonly DirectoryFailure['code'][] = [
+  'rejected',
+  'missingConsent',
+  'responseTooLarge',
+  'tooManyPages',
+];
+
+/**
+ * Returns no rows for a query that the tenant will never answer. It rethrows any other error, such
+ * as an ended session, which says nothing about the rows.
+ */
+export function ignoreQueryRefusal(error: unknown): never[] {
+  if (QUERY_REFUSAL_CODES.includes(requireDirectoryError(error).failure.code)) {
+    return [];
+  }
+  throw error;
+}

@@ -53,7 +53,8 @@ export function createGraphDirectoryApi(
       return await graphClient.listRows(buildCurrentUserPath(collectionPath, query));
     } catch (error) {
       const { code, httpStatus } = requireDirectoryError(error).failure;
-      if (code !== 'rejected' && httpStatus !== 500) {
+      // A 500 may be transient, so it drops only a filter, which the callers apply again.
+      if (code !== 'rejected' && !(httpStatus === 500 && query.$filter)) {
         throw error;
       }
       return graphClient.listRows(buildCurrentUserPath(collectionPath, {}));

@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import pLimit from 'p-limit';
 import type { ScopeNamesById } from '../directoryApi';
-import { isTransientFailure, requireDirectoryError } from '../directoryError';
+import { ignoreQueryRefusal } from '../directoryError';
 import { getDirectoryScope, type DirectoryRoleTarget } from '../roles';
 import type { GraphClient } from './graphClient';
 import { createParser, NAMED_OBJECT, OPTIONAL_TEXT, parseValidRows } from './graphSchemas';
@@ -24,14 +24,6 @@ const parseNamedObject = createParser(NAMED_OBJECT);
 const parseScopeRow = createParser(
   Joi.object<ScopeRow>({ directoryScopeId: OPTIONAL_TEXT, directoryScope: NAMED_OBJECT }),
 );
-
-/** A refusal means that the token may not read the name, which is not an error. */
-function ignoreRefusal(error: unknown): ScopeRow[] {
-  if (isTransientFailure(requireDirectoryError(error).failure)) {
-    throw error;
-  }
-  return [];
-}
 
 async function readExpandedScopes(graphClient: GraphClient): Promise<ScopeRow[]> {
   const { eligibilityPath } = PIM_RESOURCES.directoryRole;
@@ -70,12 +62,16 @@ export async function listScopeNames(
   graphClient: GraphClient,
   targets: readonly DirectoryRoleTarget[],
 ): Promise<ScopeNamesById> {
-  const expandedNames = collectNames(await readExpandedScopes(graphClient).catch(ignoreRefusal));
+  const expandedNames = collectNames(
+    await readExpandedScopes(graphClient).catch(ignoreQueryRefusal),
+  );
   const limitConcurrency = pLimit(MAX_CONCURRENT_READS);
   const objectRows = await Promise.all(
     targets
       .filter(({ directoryScopeId = '/' }) => !(directoryScopeId in expandedNames))
-      .map((target) => limitConcurrency(readScopeObject, graphClient, target).catch(ignoreRefusal)),
+      .map((target) =>
+        limitConcurrency(readScopeObject, graphClient, target).catch(ignoreQueryRefusal),
+      ),
   );
   return { ...expandedNames, ...collectNames(objectRows.flat()) };
 }

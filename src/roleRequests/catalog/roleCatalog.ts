@@ -2,7 +2,7 @@ import omit from 'lodash/omit';
 import { createStore } from 'zustand/vanilla';
 import type { DirectoryApi } from '../../directory/directoryApi';
 import {
-  isTransientFailure,
+  ignoreQueryRefusal,
   requireDirectoryError,
   type DirectoryFailure,
 } from '../../directory/directoryError';
@@ -50,15 +50,8 @@ export function createRoleCatalog(options: RoleCatalogOptions): RoleCatalog {
   let lastReadIndex = 0;
 
   /** A tenant that refuses this read leaves the lists as the only evidence. */
-  async function readHistory(target: RoleTarget): Promise<readonly ScheduleRequest[]> {
-    try {
-      return await directoryApi.listRequestHistory(target);
-    } catch (error) {
-      if (isTransientFailure(requireDirectoryError(error).failure)) {
-        throw error;
-      }
-      return [];
-    }
+  function readHistory(target: RoleTarget): Promise<readonly ScheduleRequest[]> {
+    return directoryApi.listRequestHistory(target).catch(ignoreQueryRefusal);
   }
 
   async function readRoles(kind: RoleKind): Promise<RoleRead> {

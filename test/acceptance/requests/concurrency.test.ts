@@ -140,3 +140,17 @@ test('a retry that is refused after sign-out does not take the success of the fi
 
   expect(listAuditResults(environment, 'activate')).toEqual(['pending', 'failure', 'success']);
 });
+
+test('a history read that fails for its token is not taken for an empty history', async () => {
+  failNextWrite(environment, { response: 'disconnect' });
+  await submitActivation(account, ROLE_NAME);
+  await account.refresher.refreshAll();
+  environment.device.setState({ appState: 'background' });
+  await jest.advanceTimersByTimeAsync(CONCLUSION_DELAY_MS);
+  environment.cloud.addFault({ urlIncludes: 'roleDefinitionId eq', response: { status: 401 } });
+
+  environment.device.setState({ appState: 'active' });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listAuditResults(environment, 'activate')).toEqual(['pending']);
+});
