@@ -25,6 +25,15 @@ function reconcileFields(requestFields, evidence) {
 }
 
 describe('an unconfirmed activation', () => {
+  test.each([
+    ['approval', { hasApprovalStage: true }],
+    ['slow provisioning', { completedTimeMs: SENT_TIME_MS + 30_000 }],
+  ])('stays open after %s until its instance is listed', (_, fields) => {
+    const { progress } = reconcileFields({}, { history: [buildScheduleRequest(fields)] });
+
+    expect(progress).toMatchObject({ state: 'open', status: 'provisioning' });
+  });
+
   test('is confirmed by a matching request, and takes its ID', () => {
     const update = reconcileFields({}, { history: [buildScheduleRequest()] });
 
@@ -91,11 +100,8 @@ describe('an open activation', () => {
     expect(reconcileFields(request, { history }).progress.failure).toEqual({ code: 'denied' });
   });
 
-  test.each([
-    ['approval', { hasApprovalStage: true }],
-    ['slow provisioning', { completedTimeMs: SENT_TIME_MS + 30_000 }],
-  ])('stays open after %s until its instance is listed', (_, fields) => {
-    const { progress } = reconcileFields(request, { history: [buildScheduleRequest(fields)] });
+  test('stays open until its instance is listed, also without an approval ID', () => {
+    const { progress } = reconcileFields(request, { history: [buildScheduleRequest()] });
 
     expect(progress).toMatchObject({ state: 'open', status: 'provisioning' });
   });

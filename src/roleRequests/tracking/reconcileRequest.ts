@@ -63,7 +63,10 @@ function awaitInstance(
 function needsInstance(request: PendingRequest, match: ScheduleRequest): boolean {
   const { hasApprovalStage, completedTimeMs = 0, startTimeMs = completedTimeMs } = match;
   // A delayed request can keep its requested times, so only the instance has the real ones.
-  const wasDelayed = hasApprovalStage || completedTimeMs > startTimeMs + CLOCK_TOLERANCE_MS;
+  const wasDelayed =
+    request.progress.state === 'open' ||
+    hasApprovalStage ||
+    completedTimeMs > startTimeMs + CLOCK_TOLERANCE_MS;
   // A renewal's deactivation may still be in progress, and may end the new activation too.
   return wasDelayed || request.origin === 'renewal';
 }
